@@ -1,0 +1,26 @@
+import type { PickupSlot } from './schemas/slot';
+import { sameTimeDaysLater } from './zurichTime';
+
+export type SlotTimes = Pick<PickupSlot, 'startsAt' | 'endsAt'>;
+
+export const hasEnded = (slot: Pick<PickupSlot, 'endsAt'>, now: number) => Date.parse(slot.endsAt) <= now;
+
+/** A slot that has ended is closed, whatever its toggle last said. */
+export const slotStateAt = (slot: Pick<PickupSlot, 'endsAt' | 'state'>, now: number): PickupSlot['state'] =>
+  hasEnded(slot, now) ? 'closed' : slot.state;
+
+export const isFull = (slot: Pick<PickupSlot, 'booked' | 'capacity'>) => slot.booked >= slot.capacity;
+
+export const endsAfterStart = (slot: SlotTimes) => Date.parse(slot.endsAt) > Date.parse(slot.startsAt);
+
+/** Slots that only touch do not overlap. */
+export const overlaps = (one: SlotTimes, other: SlotTimes) =>
+  Date.parse(one.startsAt) < Date.parse(other.endsAt) && Date.parse(other.startsAt) < Date.parse(one.endsAt);
+
+/** The times of a weekly series. `weeks` counts the first slot too. */
+export function weeklyTimes(first: SlotTimes, weeks: number): SlotTimes[] {
+  return Array.from({ length: weeks }, (_, week) => ({
+    startsAt: sameTimeDaysLater(first.startsAt, week * 7),
+    endsAt: sameTimeDaysLater(first.endsAt, week * 7),
+  }));
+}

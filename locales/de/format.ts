@@ -1,0 +1,41 @@
+import type { format as english } from '../en/format';
+
+export const format: typeof english = {
+  weekdays: ['Sonntag', 'Montag', 'Dienstag', 'Mittwoch', 'Donnerstag', 'Freitag', 'Samstag'],
+  weekdaysShort: ['So', 'Mo', 'Di', 'Mi', 'Do', 'Fr', 'Sa'],
+  months: [
+    'Januar',
+    'Februar',
+    'März',
+    'April',
+    'Mai',
+    'Juni',
+    'Juli',
+    'August',
+    'September',
+    'Oktober',
+    'November',
+    'Dezember',
+  ],
+  yesterday: 'Gestern',
+  today: 'Heute',
+  tomorrow: 'Morgen',
+  dayAtTime: '{{day}} um {{time}}',
+  unit: { piece: 'Stück', kg: 'kg', '100g': '100 g', litre: 'Liter', bunch: 'Bund' },
+  quantity: {
+    litre_one: '{{amount}} Liter',
+    litre_other: '{{amount}} Liter',
+    bunch_one: '{{amount}} Bund',
+    bunch_other: '{{amount}} Bund',
+  },
+  status: {
+    pending: 'ausstehend',
+    confirmed: 'bestätigt',
+    ready: 'abholbereit',
+    collected: 'abgeholt',
+    cancelled: 'storniert',
+    no_show: 'nicht abgeholt',
+  },
+  payment: { paid: 'bezahlt', on_pickup: 'Zahlung bei Abholung' },
+  toSync: 'zu synchronisieren',
+};

@@ -1,0 +1,41 @@
+import type { format as english } from '../en/format';
+
+export const format: typeof english = {
+  weekdays: ['Dimanche', 'Lundi', 'Mardi', 'Mercredi', 'Jeudi', 'Vendredi', 'Samedi'],
+  weekdaysShort: ['dim.', 'lun.', 'mar.', 'mer.', 'jeu.', 'ven.', 'sam.'],
+  months: [
+    'Janvier',
+    'Février',
+    'Mars',
+    'Avril',
+    'Mai',
+    'Juin',
+    'Juillet',
+    'Août',
+    'Septembre',
+    'Octobre',
+    'Novembre',
+    'Décembre',
+  ],
+  yesterday: 'Hier',
+  today: 'Aujourd’hui',
+  tomorrow: 'Demain',
+  dayAtTime: '{{day}} à {{time}}',
+  unit: { piece: 'pièce', kg: 'kg', '100g': '100 g', litre: 'litre', bunch: 'botte' },
+  quantity: {
+    litre_one: '{{amount}} litre',
+    litre_other: '{{amount}} litres',
+    bunch_one: '{{amount}} botte',
+    bunch_other: '{{amount}} bottes',
+  },
+  status: {
+    pending: 'en attente',
+    confirmed: 'confirmée',
+    ready: 'prête',
+    collected: 'retirée',
+    cancelled: 'annulée',
+    no_show: 'non retirée',
+  },
+  payment: { paid: 'payé', on_pickup: 'à payer au retrait' },
+  toSync: 'à synchroniser',
+};

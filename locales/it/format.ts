@@ -1,0 +1,41 @@
+import type { format as english } from '../en/format';
+
+export const format: typeof english = {
+  weekdays: ['Domenica', 'Lunedì', 'Martedì', 'Mercoledì', 'Giovedì', 'Venerdì', 'Sabato'],
+  weekdaysShort: ['dom', 'lun', 'mar', 'mer', 'gio', 'ven', 'sab'],
+  months: [
+    'Gennaio',
+    'Febbraio',
+    'Marzo',
+    'Aprile',
+    'Maggio',
+    'Giugno',
+    'Luglio',
+    'Agosto',
+    'Settembre',
+    'Ottobre',
+    'Novembre',
+    'Dicembre',
+  ],
+  yesterday: 'Ieri',
+  today: 'Oggi',
+  tomorrow: 'Domani',
+  dayAtTime: '{{day}} alle {{time}}',
+  unit: { piece: 'pezzo', kg: 'kg', '100g': '100 g', litre: 'litro', bunch: 'mazzo' },
+  quantity: {
+    litre_one: '{{amount}} litro',
+    litre_other: '{{amount}} litri',
+    bunch_one: '{{amount}} mazzo',
+    bunch_other: '{{amount}} mazzi',
+  },
+  status: {
+    pending: 'in attesa',
+    confirmed: 'confermata',
+    ready: 'pronta',
+    collected: 'ritirata',
+    cancelled: 'annullata',
+    no_show: 'non ritirata',
+  },
+  payment: { paid: 'pagato', on_pickup: 'da pagare al ritiro' },
+  toSync: 'da sincronizzare',
+};
