@@ -99,7 +99,16 @@ module.exports = defineConfig([
         {
           mode: 'jsx-only',
           'jsx-attributes': {
-            include: ['.*[lL]abel', '.*[tT]itle', '.*[hH]int', 'placeholder', 'message', 'text', 'alt'],
+            include: [
+              '.*[lL]abel',
+              '.*[tT]itle',
+              'hint',
+              'accessibilityHint',
+              'placeholder',
+              'message',
+              'text',
+              'alt',
+            ],
           },
           words: { exclude: [/^\P{L}+$/u] },
         },

@@ -1,0 +1,65 @@
+// Lets this file import the catalogues and tokens, which are TypeScript.
+import 'tsx/cjs';
+
+import type { ExpoConfig } from 'expo/config';
+import mapValues from 'lodash/mapValues';
+
+import { common as de } from './locales/de/common';
+import { common as en } from './locales/en/common';
+import { common as fr } from './locales/fr/common';
+import { common as it } from './locales/it/common';
+import { version } from './package.json';
+import { darkColors, lightColors } from './src/constants/colors';
+
+const IDENTIFIER = 'ch.gerla.app';
+
+const locales = mapValues({ en, de, fr, it }, ({ permissions }) => ({
+  ios: { NSCameraUsageDescription: permissions.camera, NSPhotoLibraryUsageDescription: permissions.photos },
+}));
+
+const camera = { cameraPermission: en.permissions.camera, microphonePermission: false };
+
+const config: ExpoConfig = {
+  name: 'Gerla',
+  slug: 'gerla',
+  scheme: 'gerla',
+  version,
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales,
+  ios: { bundleIdentifier: IDENTIFIER, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  android: {
+    package: IDENTIFIER,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-foreground.png',
+      monochromeImage: './assets/adaptive-foreground.png',
+      backgroundImage: './assets/adaptive-background.png',
+    },
+    // Libraries and the template ask for these. The system's photo picker needs none of them.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
+    ['expo-camera', { ...camera, recordAudioAndroid: false }],
+    ['expo-image-picker', { ...camera, photosPermission: en.permissions.photos }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-localization', { supportedLocales: Object.keys(locales) }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 128,
+        backgroundColor: lightColors.brand,
+        dark: { image: './assets/splash.png', backgroundColor: darkColors.background },
+      },
+    ],
+  ],
+  experiments: { reactCompiler: true },
+};
+
+export default config;

@@ -1,0 +1,52 @@
+export const common = {
+  appName: 'Gerla',
+  pageTitle: '{{title}} · Gerla',
+  back: 'Back',
+  close: 'Close',
+  notNow: 'Not now',
+  save: 'Save',
+  delete: 'Delete',
+  all: 'All',
+  retry: 'Try again',
+  loading: 'Loading',
+  refreshing: 'Refreshing',
+  clearSearch: 'Clear search',
+  increase: 'Increase {{label}}',
+  decrease: 'Decrease {{label}}',
+  tabs: {
+    dashboard: 'Dashboard',
+    reservations: 'Reservations',
+    scan: 'Scan',
+    slots: 'Slots',
+    offers: 'Offers',
+  },
+  calendar: {
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    today: 'today',
+    selected: 'selected',
+  },
+  loadFailed: {
+    title: 'This could not be loaded',
+    message: 'Check your connection and try again.',
+  },
+  leave: {
+    title: 'Discard your changes?',
+    message: 'What you changed here has not been saved.',
+    discard: 'Discard changes',
+    stay: 'Keep editing',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'This screen could not be shown. Everything that you saved or handed over is safe.',
+  },
+  notFound: {
+    title: 'Page not found',
+    message: 'This link is out of date or incomplete.',
+    home: 'Go to the Dashboard',
+  },
+  permissions: {
+    camera: 'Gerla uses the camera to scan your customers’ QR codes and to photograph your offers.',
+    photos: 'Gerla adds the photos that you choose to your offers.',
+  },
+};
