@@ -1,0 +1,25 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  title?: string;
+  message?: string;
+  onRetry: () => void;
+  retrying?: boolean;
+}
+
+export function ErrorState({ title, message, onRetry, retrying }: ErrorStateProps) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={TriangleAlert}
+      tone="danger"
+      title={title ?? t('common.loadFailed.title')}
+      message={message ?? t('common.loadFailed.message')}
+      action={{ label: t('common.retry'), icon: RotateCw, busy: retrying, onPress: () => onRetry() }}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { View } from 'react-native';
+
+import { PullToRefresh } from './PullToRefresh';
+import { useBodyStyles } from './useBodyStyles';
+
+type OwnedProps =
+  'onRefresh' | 'refreshing' | 'refreshControl' | 'ListHeaderComponent' | 'ListEmptyComponent';
+
+interface ListProps<Item> extends Omit<FlashListProps<Item>, OwnedProps> {
+  ref?: Ref<FlashListRef<Item>>;
+  onRefresh?: () => Promise<unknown>;
+  /** Scrolls with the rows. */
+  header?: ReactElement;
+  /** Shown while there are no rows: a `SkeletonList`, an `ErrorState` or an `EmptyState`. */
+  empty?: ReactNode;
+  /** No gap between rows, for `GroupItem`s. */
+  flush?: boolean;
+}
+
+/** FlashList otherwise holds on to the first row in view, which hides the rows that a new filter puts above it. */
+const FROM_THE_TOP = { disabled: true };
+
+function Gap() {
+  return <View style={useBodyStyles().gap} />;
+}
+
+/** The body of a `<Screen list>`. */
+export function List<Item>({ onRefresh, header, empty, flush, ...rest }: ListProps<Item>) {
+  const styles = useBodyStyles();
+  return (
+    <View style={styles.frame}>
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={FROM_THE_TOP}
+        contentContainerStyle={{ ...styles.content, ...styles.grow }}
+        refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+        ItemSeparatorComponent={flush ? undefined : Gap}
+        ListHeaderComponent={header}
+        ListEmptyComponent={<View style={styles.grow}>{empty}</View>}
+        {...rest}
+      />
+    </View>
+  );
+}

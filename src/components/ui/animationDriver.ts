@@ -1,0 +1,2 @@
+/** Runs an animation off the JavaScript thread. */
+export const animationDriver = { useNativeDriver: true };

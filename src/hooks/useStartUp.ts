@@ -1,0 +1,25 @@
+import { useLocales } from 'expo-localization';
+import { useEffect, useState } from 'react';
+
+import { applyLanguage } from '@/i18n/language';
+import { loadFonts } from '@/services/fonts';
+import { usePreferences } from '@/stores/preferences';
+
+/** Loads the fonts and the language, and says when the first screen can be drawn. */
+export function useStartUp() {
+  const [ready, setReady] = useState(false);
+  const deviceLocales = useLocales();
+
+  useEffect(() => {
+    // If either fails, the system's font and the device's language still make a working app.
+    void Promise.allSettled([loadFonts(), usePreferences.persist.rehydrate()]).then(() => {
+      applyLanguage();
+      setReady(true);
+    });
+  }, []);
+
+  // Android keeps the app running when the device's language changes.
+  useEffect(() => applyLanguage(), [deviceLocales]);
+
+  return ready;
+}
