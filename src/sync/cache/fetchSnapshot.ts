@@ -1,0 +1,51 @@
+import { allPages } from '@/services/backend/allPages';
+import { refusalOf } from '@/services/backend/failure';
+import type { SellerApi } from '@/services/backend/sellerApi';
+
+import type { Snapshot } from './cacheStorage';
+import { byId, firstDayKept, withChanges, type WorkingSet } from './workingSet';
+
+/** The server's state as of now: from `/changes` where the known revision still counts, else from the lists. */
+export async function fetchSnapshot(known: Snapshot, api: SellerApi, now: () => number): Promise<Snapshot> {
+  async function fromChanges(workingSet: WorkingSet, since: string) {
+    const changes = await api.changes(since);
+    // The window never moves back: what lay before it was not loaded.
+    const firstDay = firstDayKept(now()) > workingSet.firstDay ? firstDayKept(now()) : workingSet.firstDay;
+    return {
+      workingSet: withChanges(workingSet, changes, firstDay),
+      revision: changes.revision,
+      asOf: now(),
+    };
+  }
+
+  async function fromLists() {
+    // Alone and first: its revision is then the earliest, and its answer sets the clock.
+    const offers = await allPages(api.offers);
+    const from = firstDayKept(now());
+    const [seller, slots, reservations, documents] = await Promise.all([
+      api.seller(),
+      allPages((paging) => api.slots({ ...paging, from })),
+      allPages((paging) => api.reservations({ ...paging, from })),
+      allPages(api.documents),
+    ]);
+    const workingSet = {
+      firstDay: from,
+      seller,
+      offers: byId(offers.items),
+      slots: byId(slots.items),
+      reservations: byId(reservations.items),
+      documents: byId(documents.items),
+    };
+
+    // Lists read while customers reserve disagree with each other until the changes are applied.
+    const revision = offers.firstRevision;
+    const agree = [slots, reservations, documents].every((list) => list.lastRevision === revision);
+    return agree ? { workingSet, revision, asOf: now() } : fromChanges(workingSet, revision);
+  }
+
+  if (known.revision === null) return fromLists();
+  return fromChanges(known.workingSet, known.revision).catch((error: unknown) => {
+    if (refusalOf(error)?.status === 410) return fromLists();
+    throw error;
+  });
+}

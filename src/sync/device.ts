@@ -1,0 +1,24 @@
+import type { Transport } from '@/services/backend/transport';
+
+/** The part of AsyncStorage that Gerla uses. */
+export interface KeyValueStorage {
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  multiSet(pairs: [string, string][]): Promise<void>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+}
+
+export type CancelTimer = () => void;
+
+export interface Clock {
+  now(): number;
+  after(ms: number, run: () => void): CancelTimer;
+}
+
+/** All that the sync code needs from a phone. It is handed in, so that a test can run two. */
+export interface Device {
+  storage: KeyValueStorage;
+  transport: Transport;
+  clock: Clock;
+  newId(): string;
+}
