@@ -2,6 +2,7 @@ import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 
+import { AccountGate } from '@/components/frame/AccountGate';
 import { CrashScreen } from '@/components/frame/CrashScreen';
 import { Themed } from '@/components/frame/Themed';
 import { ToastHost } from '@/components/frame/ToastHost';
@@ -28,7 +29,9 @@ export default function RootLayout() {
 
   return (
     <Themed>
-      <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+      <AccountGate>
+        <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+      </AccountGate>
       <ToastHost />
     </Themed>
   );

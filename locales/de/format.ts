@@ -1,6 +1,7 @@
 import type { format as english } from '../en/format';
 
 export const format: typeof english = {
+  languageName: 'Deutsch',
   weekdays: ['Sonntag', 'Montag', 'Dienstag', 'Mittwoch', 'Donnerstag', 'Freitag', 'Samstag'],
   weekdaysShort: ['So', 'Mo', 'Di', 'Mi', 'Do', 'Fr', 'Sa'],
   months: [

@@ -1,1 +1,26 @@
-export const signIn = {};
+export const signIn = {
+  title: 'Sign in',
+  tagline: 'Your pick-up sales, wherever you are.',
+  email: 'E-mail',
+  emailExample: 'name@example.ch',
+  emailMissing: 'Enter your e-mail address.',
+  password: 'Password',
+  passwordMissing: 'Enter your password.',
+  showPassword: 'Show what I typed',
+  hidePassword: 'Hide what I typed',
+  submit: 'Sign in',
+  noSignUp: 'Your marketplace issues your seller account.',
+  language: 'Language',
+  expired: 'Your sign-in has expired',
+  again: 'Sign in again to carry on.',
+  waiting_one: '{{count}} action is waiting on this phone. It goes out when {{email}} signs in.',
+  waiting_other: '{{count}} actions are waiting on this phone. They go out when {{email}} signs in.',
+  problem: {
+    wrongPassword: 'Wrong e-mail or password.',
+    locked: 'This account is locked. Please contact your marketplace.',
+    noNetwork: 'No connection. Check your network and try again.',
+    tooManyAttempts: 'Too many attempts. Wait a few minutes and try again.',
+    serverTrouble: 'Your marketplace is not available right now. Try again shortly.',
+    storage: 'This phone could not store your sign-in. Free some space and try again.',
+  },
+};

@@ -1,6 +1,7 @@
 import type { format as english } from '../en/format';
 
 export const format: typeof english = {
+  languageName: 'Français',
   weekdays: ['Dimanche', 'Lundi', 'Mardi', 'Mercredi', 'Jeudi', 'Vendredi', 'Samedi'],
   weekdaysShort: ['dim.', 'lun.', 'mar.', 'mer.', 'jeu.', 'ven.', 'sam.'],
   months: [

@@ -1,6 +1,7 @@
 import type { format as english } from '../en/format';
 
 export const format: typeof english = {
+  languageName: 'Italiano',
   weekdays: ['Domenica', 'Lunedì', 'Martedì', 'Mercoledì', 'Giovedì', 'Venerdì', 'Sabato'],
   weekdaysShort: ['dom', 'lun', 'mar', 'mer', 'gio', 'ven', 'sab'],
   months: [

@@ -3,16 +3,17 @@ import { useEffect, useState } from 'react';
 
 import { applyLanguage } from '@/i18n/language';
 import { loadFonts } from '@/services/fonts';
+import { account } from '@/stores/account';
 import { usePreferences } from '@/stores/preferences';
 
-/** Loads the fonts and the language, and says when the first screen can be drawn. */
+/** Loads the fonts, the language and the sign-in, and says when the first screen can be drawn. */
 export function useStartUp() {
   const [ready, setReady] = useState(false);
   const deviceLocales = useLocales();
 
   useEffect(() => {
-    // If either fails, the system's font and the device's language still make a working app.
-    void Promise.allSettled([loadFonts(), usePreferences.persist.rehydrate()]).then(() => {
+    // Without ours, the system's font and the device's language still make a working app.
+    void Promise.allSettled([loadFonts(), usePreferences.persist.rehydrate(), account.open()]).then(() => {
       applyLanguage();
       setReady(true);
     });

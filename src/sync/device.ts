@@ -15,6 +15,14 @@ export interface Clock {
   after(ms: number, run: () => void): CancelTimer;
 }
 
+export const systemClock: Clock = {
+  now: () => Date.now(),
+  after(ms, run) {
+    const timer = setTimeout(run, ms);
+    return () => clearTimeout(timer);
+  },
+};
+
 /** All that the sync code needs from a phone. It is handed in, so that a test can run two. */
 export interface Device {
   storage: KeyValueStorage;

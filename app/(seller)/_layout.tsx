@@ -1,0 +1,22 @@
+import { Stack } from 'expo-router';
+import { useState } from 'react';
+
+import { OpenShop } from '@/components/frame/OpenShop';
+import { SignInRedirect } from '@/components/signIn/SignInRedirect';
+import { useAccount } from '@/stores/account';
+
+export default function SellerLayout() {
+  const state = useAccount();
+  const [arrivedSignedOut] = useState(state.phase === 'signed_out');
+
+  if (state.phase === 'signed_out') {
+    return <SignInRedirect resume={arrivedSignedOut || state.departure?.expired === true} />;
+  }
+  if (state.phase !== 'signed_in') return null;
+
+  return (
+    <OpenShop shop={state.shop}>
+      <Stack screenOptions={{ headerShown: false }} />
+    </OpenShop>
+  );
+}

@@ -1,0 +1,21 @@
+import { createContext, use } from 'react';
+import { useStore } from 'zustand';
+
+import type { Shop } from '@/sync/shop';
+import type { ShopView } from '@/sync/shopView';
+import type { SyncStatus } from '@/sync/syncStatus';
+
+export const ShopContext = createContext<Shop | null>(null);
+
+/** The signed-in seller's shop, to act on. */
+export function useShop() {
+  const shop = use(ShopContext);
+  if (!shop) throw new Error('useShop needs a signed-in seller');
+  return shop;
+}
+
+/** `select` must return a part that exists, not a new object: the caller redraws when that part changes. */
+export const useShopView = <Part>(select: (view: ShopView) => Part) => useStore(useShop().view, select);
+
+export const useSyncStatus = <Part>(select: (status: SyncStatus) => Part) =>
+  useStore(useShop().status, select);

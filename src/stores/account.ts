@@ -1,0 +1,16 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { useStore } from 'zustand';
+
+import { API_URL } from '@/services/backend/address';
+import { createHttpTransport } from '@/services/backend/httpTransport';
+import { secrets } from '@/services/secrets';
+import { createAccount } from '@/sync/account';
+import { systemClock } from '@/sync/device';
+
+export const account = createAccount(
+  { storage: AsyncStorage, transport: createHttpTransport(API_URL), clock: systemClock, newId: randomUUID },
+  secrets,
+);
+
+export const useAccount = () => useStore(account.store);
