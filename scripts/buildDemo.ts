@@ -1,0 +1,4 @@
+import { script } from './run';
+import { buildDemoWeb } from './webBuild';
+
+script(buildDemoWeb);
