@@ -1,0 +1,40 @@
+import { existsSync } from 'node:fs';
+
+import { Command } from 'commander';
+
+import { refuseMissingFile, withDatabase } from './databases';
+import { readSettings } from './settings';
+import { backUpSqlite } from '../db/backup';
+import { copyDatabase } from '../db/copyDatabase';
+import { DATABASE_URL_FORMS, isDatabaseUrl, sqlitePath } from '../db/databaseUrl';
+
+export const backupCommand = new Command('backup')
+  .description('save the SQLite database, photos and PDFs included, while the server runs')
+  .argument('<file>', 'where to save it')
+  .action((file: string) => {
+    const { DATABASE_URL } = readSettings();
+    const source = sqlitePath(DATABASE_URL);
+    if (!source) throw new Error('DATABASE_URL names a PostgreSQL database. Back it up with pg_dump.');
+    refuseMissingFile('DATABASE_URL', DATABASE_URL);
+    if (existsSync(file)) throw new Error(`${file} exists already. Name a new file.`);
+
+    backUpSqlite(source, file);
+    console.log(`Saved ${source} to ${file}`);
+  });
+
+export const copyCommand = new Command('copy')
+  .description('copy everything into an empty database, for instance to move to PostgreSQL')
+  .argument('<from>', DATABASE_URL_FORMS)
+  .argument('<to>', 'likewise')
+  .addHelpText('after', '\nStop the server first: what it writes after the copy has begun is not copied.')
+  .action(async (from: string, to: string) => {
+    for (const [name, url] of Object.entries({ from, to })) {
+      if (!isDatabaseUrl(url)) throw new Error(`<${name}> must be ${DATABASE_URL_FORMS}.`);
+    }
+    refuseMissingFile('<from>', from);
+
+    const rows = await withDatabase('<from>', from, (source) =>
+      withDatabase('<to>', to, (target) => copyDatabase(source, target)),
+    );
+    console.log(`Copied ${rows} rows. Point DATABASE_URL at the new database and start the server.`);
+  });

@@ -1,0 +1,25 @@
+import get from 'lodash/get';
+import kebabCase from 'lodash/kebabCase';
+import type { z } from 'zod';
+
+/** A connection that failed on every address has a code but no message. */
+export const describeFailure = (error: unknown): string =>
+  get(error, 'message') || get(error, 'code') || String(error);
+
+/** Says which setting or argument a failure comes from. */
+export const blame =
+  (culprit: string) =>
+  (error: unknown): never => {
+    throw new Error(`${culprit}: ${describeFailure(error)}`);
+  };
+
+/** Checks a command's input by the schema of its operator route, and names what is wrong as it was typed. */
+export function checkInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.infer<Schema> {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+
+  const nameOf = (field: string) => (field === 'password' ? 'The password' : `--${kebabCase(field)}`);
+  throw new Error(
+    result.error.issues.map(({ path, message }) => `${nameOf(path.join())}: ${message}`).join('\n'),
+  );
+}

@@ -1,0 +1,11 @@
+import { fileURLToPath } from 'node:url';
+
+export const DATABASE_URL_FORMS = 'file:PATH for SQLite or postgres://… for PostgreSQL';
+
+export const isDatabaseUrl = (url: string) => /^(file:.|postgres(ql)?:\/\/)/.test(url);
+
+/** The file that a URL names, or null if it names no SQLite database. */
+export function sqlitePath(url: string): string | null {
+  if (url.startsWith('file:///')) return fileURLToPath(url);
+  return url.startsWith('file:') ? url.slice('file:'.length) : null;
+}

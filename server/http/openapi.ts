@@ -1,0 +1,32 @@
+import type { OpenAPIHono } from '@hono/zod-openapi';
+import { compress } from 'hono/compress';
+import once from 'lodash/once';
+
+import type { AppEnv } from './router';
+import { version } from '../../package.json';
+
+/** Serves the description of the routes, made from the schemas that validate them. */
+export function serveOpenApi(api: OpenAPIHono<AppEnv>) {
+  const bearer = (name: string, description: string) =>
+    api.openAPIRegistry.registerComponent('securitySchemes', name, {
+      type: 'http',
+      scheme: 'bearer',
+      description,
+    });
+  bearer('seller', 'The access token from /auth/sign-in or /auth/refresh.');
+  bearer('operator', 'The server’s GERLA_OPERATOR_KEY.');
+
+  const describe = once(() =>
+    api.getOpenAPI31Document({
+      openapi: '3.1.0',
+      info: {
+        title: 'Gerla',
+        version,
+        description:
+          'Amounts are whole rappen, instants are UTC, and a day is a calendar day in Europe/Zurich.',
+      },
+      servers: [{ url: '/api' }],
+    }),
+  );
+  api.get('/openapi.json', compress(), (c) => c.json<object>(describe()));
+}

@@ -1,0 +1,71 @@
+import pick from 'lodash/pick';
+
+import type { Language } from '@domain/languages';
+import { formatChf } from '@domain/money';
+import type { Reservation } from '@domain/schemas/reservation';
+import type { PickupSlot } from '@domain/schemas/slot';
+import { formatDay, zurichDay, zurichTime } from '@domain/zurichTime';
+import { push as de } from '@locales/de/push';
+import { push as en } from '@locales/en/push';
+import { push as fr } from '@locales/fr/push';
+import { push as it } from '@locales/it/push';
+
+import type { PushMessage, PushSender } from './pushSender';
+import type { Write } from '../db/write';
+import type { Services } from '../services';
+
+const TEXTS = { de, en, fr, it };
+
+const TOGGLES = {
+  new_reservation: 'notifyNewReservation',
+  cancelled_reservation: 'notifyCancelledReservation',
+} as const;
+
+interface Notice {
+  kind: PushMessage['data']['kind'];
+  reservation: Reservation;
+  slot: PickupSlot;
+}
+
+function compose({ kind, reservation, slot }: Notice, language: Language): Omit<PushMessage, 'token'> {
+  const { title, body } = TEXTS[language][kind];
+  const values: Record<string, string> = {
+    name: reservation.customerName,
+    total: formatChf(reservation.totalRappen, language),
+    day: formatDay(zurichDay(slot.startsAt)),
+    time: zurichTime(slot.startsAt),
+  };
+  return {
+    title,
+    body: body.replace(/{{(\w+)}}/g, (placeholder, key: string) => values[key] ?? placeholder),
+    data: { kind, reservationId: reservation.id, url: `/reservations/${reservation.id}` },
+  };
+}
+
+async function sendToPhones({ db, now }: Services, sender: PushSender, notice: Notice) {
+  const phones = await db
+    .selectFrom('signIns')
+    .innerJoin('sellers', 'sellers.id', 'signIns.sellerId')
+    .select(['pushToken as token', 'language'])
+    .where('sellerId', '=', notice.reservation.sellerId)
+    .where(TOGGLES[notice.kind], '=', 1)
+    .where('expiresAt', '>', now())
+    .where('pushToken', 'is not', null)
+    .$narrowType<{ token: string }>()
+    .execute();
+  await Promise.all(
+    phones.map(async ({ token, language }) => sender.send({ token, ...compose(notice, language) })),
+  );
+}
+
+/** Tells the seller's phones once the write is committed. Nothing waits for the sender. */
+export function notifySeller(write: Write, notice: Notice) {
+  write.afterCommit((services) => {
+    if (!services.pushSender) return;
+    sendToPhones(services, services.pushSender, notice).catch((error: unknown) => {
+      // A sender's own message may quote the token or the customer's name.
+      const failure = { reservationId: notice.reservation.id, error: pick(error, ['name', 'code']) };
+      services.logger.warn(failure, 'push failed');
+    });
+  });
+}

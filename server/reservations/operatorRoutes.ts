@@ -1,0 +1,81 @@
+import { createRoute } from '@hono/zod-openapi';
+import { z } from 'zod';
+
+import { offerSchema } from '@domain/schemas/offer';
+import { newReservationSchema, reasonSchema, reservationSchema } from '@domain/schemas/reservation';
+import { slotSchema } from '@domain/schemas/slot';
+
+import { cancelForCustomer } from './moveReservation';
+import { placeReservation } from './placeReservation';
+import { requireAnyReservation } from './reservations';
+import { readShop } from './shop';
+import { forOperator, operatorWriter } from '../http/access';
+import { idParam, json, jsonBody, keyHeader, refusals } from '../http/describe';
+import { createRouter } from '../http/router';
+
+const shopSchema = z.object({ offers: z.array(offerSchema), slots: z.array(slotSchema) });
+
+export const operatorReservationRoutes = createRouter()
+  .openapi(
+    createRoute({
+      ...forOperator,
+      method: 'get',
+      path: '/operator/sellers/{id}/shop',
+      summary: 'Read what a customer can reserve now',
+      request: { params: idParam },
+      responses: {
+        200: json(shopSchema, 'Active offers in stock, and open slots with room.'),
+        ...refusals('not_found'),
+      },
+    }),
+    async (c) => {
+      const { db, now } = c.var.services;
+      return c.json(await readShop({ db, sellerId: c.req.valid('param').id, now: now() }), 200);
+    },
+  )
+  .openapi(
+    createRoute({
+      ...forOperator,
+      method: 'post',
+      path: '/operator/reservations',
+      summary: 'Reserve for a customer, all or nothing',
+      request: { headers: keyHeader, body: jsonBody(newReservationSchema) },
+      responses: {
+        201: json(reservationSchema, 'The pending reservation, priced by the server.'),
+        ...refusals('not_found', 'slot_closed', 'slot_full', 'offer_paused', 'out_of_stock'),
+      },
+    }),
+    async (c) => c.json(await placeReservation(operatorWriter(c), c.req.valid('json')), 201),
+  )
+  .openapi(
+    createRoute({
+      ...forOperator,
+      method: 'get',
+      path: '/operator/reservations/{id}',
+      summary: 'Read any seller’s reservation',
+      request: { params: idParam },
+      responses: { 200: json(reservationSchema, 'The reservation.'), ...refusals('not_found') },
+    }),
+    async (c) => c.json(await requireAnyReservation(c.var.services.db, c.req.valid('param').id), 200),
+  )
+  .openapi(
+    createRoute({
+      ...forOperator,
+      method: 'post',
+      path: '/operator/reservations/{id}/cancel',
+      summary: 'Cancel for the customer',
+      request: {
+        params: idParam,
+        headers: keyHeader,
+        body: { ...jsonBody(z.object({ reason: reasonSchema })), required: false },
+      },
+      responses: {
+        200: json(reservationSchema, 'The cancelled reservation.'),
+        ...refusals('not_found', 'invalid_transition'),
+      },
+    }),
+    async (c) => {
+      const { reason } = c.req.valid('json');
+      return c.json(await cancelForCustomer(operatorWriter(c), c.req.valid('param').id, reason), 200);
+    },
+  );
