@@ -1,0 +1,23 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+
+import type { Instant } from '@domain/zurichTime';
+
+/** A running clock for the server that can be set and moved. */
+export function createClock() {
+  const visit = new AsyncLocalStorage<number>();
+  let offset = 0;
+
+  return {
+    now: () => visit.getStore() ?? Date.now() + offset,
+    set(instant: Instant) {
+      offset = new Date(instant).getTime() - Date.now();
+    },
+    advance(ms: number) {
+      offset += ms;
+    },
+    /** Only `work` sees that time, so requests that arrive meanwhile are not disturbed. */
+    at: <Result>(instant: Instant, work: () => Result) => visit.run(new Date(instant).getTime(), work),
+  };
+}
+
+export type Clock = ReturnType<typeof createClock>;
