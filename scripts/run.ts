@@ -12,7 +12,10 @@ const EXPO_ON_ITS_OWN = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 /** Runs a program in the project's folder with its output in view, and throws if it fails. */
 export async function run(program: string, args: string[], env: Environment = {}) {
   const child = spawn(program, args, { cwd: ROOT, stdio: 'inherit', env: { ...process.env, ...env } });
+  const endChild = () => child.kill();
+  process.once('exit', endChild);
   const [code, signal] = await once(child, 'exit');
+  process.off('exit', endChild);
   if (code !== 0) throw new Error(`${[program, ...args].join(' ')} ended with ${code ?? signal}.`);
 }
 
@@ -26,6 +29,10 @@ export const expo = tool('expo/bin/cli', EXPO_ON_ITS_OWN);
 export const jest = tool('jest/bin/jest');
 export const playwright = tool('@playwright/test/cli');
 export const npm = tool(process.env.npm_execpath ?? 'npm');
+
+/** Keeps listening, since npm passes on a Ctrl+C that the terminal has already delivered. */
+export const stopSignal = () =>
+  new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 
 /** A script's entry point: a failure ends the process with its message. */
 export function script(main: () => Promise<unknown>) {
