@@ -1,0 +1,3 @@
+import { buildDemoWeb } from '../../scripts/webBuild';
+
+export default () => buildDemoWeb();
