@@ -25,7 +25,7 @@ export const common: typeof english = {
   calendar: {
     previousMonth: 'Vorheriger Monat',
     nextMonth: 'Nächster Monat',
-    today: 'heute',
+    day: '{{weekday}}, {{day}}. {{month}}',
     selected: 'ausgewählt',
   },
   loadFailed: {

@@ -23,7 +23,7 @@ export const common = {
   calendar: {
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
-    today: 'today',
+    day: '{{weekday}} {{day}} {{month}}',
     selected: 'selected',
   },
   loadFailed: {

@@ -25,7 +25,7 @@ export const common: typeof english = {
   calendar: {
     previousMonth: 'Mois précédent',
     nextMonth: 'Mois suivant',
-    today: 'aujourd’hui',
+    day: '{{weekday}} {{day}} {{month}}',
     selected: 'sélectionné',
   },
   loadFailed: {

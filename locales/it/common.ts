@@ -25,7 +25,7 @@ export const common: typeof english = {
   calendar: {
     previousMonth: 'Mese precedente',
     nextMonth: 'Mese successivo',
-    today: 'oggi',
+    day: '{{weekday}} {{day}} {{month}}',
     selected: 'selezionato',
   },
   loadFailed: {

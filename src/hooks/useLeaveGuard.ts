@@ -1,12 +1,15 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+
+import { holdBrowserExits } from '@/services/browserExits';
 
 export type LeaveGuard = ReturnType<typeof useLeaveGuard>;
 
 /** Holds back every way out of a screen while it has changes. Pass the result to `LeaveSheet`. */
 export function useLeaveGuard(hasChanges: boolean) {
   const navigation = useNavigation();
+  const focused = useIsFocused();
   const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
   const released = useRef(false);
 
@@ -14,6 +17,10 @@ export function useLeaveGuard(hasChanges: boolean) {
     if (released.current) navigation.dispatch(data.action);
     else setHeldBack(data.action);
   });
+
+  useEffect(() => {
+    if (hasChanges && focused) return holdBrowserExits(() => navigation.goBack());
+  }, [hasChanges, focused, navigation]);
 
   return {
     asking: heldBack !== null,

@@ -2,17 +2,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { useEffect, useState } from 'react';
-import { Animated, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { Rise } from '@/components/ui/Motion';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { animationDriver } from '@/components/ui/animationDriver';
-import { space } from '@/constants/spacing';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { createStyles } from '@/hooks/useTheme';
 import { dismissToast, type ShownToast } from '@/stores/toasts';
 
@@ -20,13 +17,7 @@ const ICONS = { success: CircleCheck, info: Info, error: CircleAlert };
 
 export function Toast({ id, text, tone = 'success', action, onPress }: ShownToast) {
   const styles = useStyles();
-  const reducedMotion = useReducedMotion();
-  const [translateY] = useState(() => new Animated.Value(reducedMotion ? 0 : space.lg));
   useAnnouncement(text);
-
-  useEffect(() => {
-    Animated.spring(translateY, { toValue: 0, speed: 24, ...animationDriver }).start();
-  }, [translateY]);
 
   const dismissAnd = (act: () => void) => () => {
     dismissToast(id);
@@ -43,14 +34,7 @@ export function Toast({ id, text, tone = 'success', action, onPress }: ShownToas
   );
 
   return (
-    <Animated.View
-      style={[
-        styles.toast,
-        tone === 'error' && styles.error,
-        !action && !onPress && styles.passive,
-        { transform: [{ translateY }] },
-      ]}
-    >
+    <Rise style={[styles.toast, tone === 'error' && styles.error, !action && !onPress && styles.passive]}>
       {onPress ? (
         <Touchable onPress={dismissAnd(onPress)} style={styles.message}>
           {message}
@@ -60,11 +44,11 @@ export function Toast({ id, text, tone = 'success', action, onPress }: ShownToas
         <View style={styles.message}>{message}</View>
       )}
       {action && <Button compact variant="tint" label={action.label} onPress={dismissAnd(action.onPress)} />}
-    </Animated.View>
+    </Rise>
   );
 }
 
-const useStyles = createStyles(({ colors, radius, size, shadow }) => ({
+const useStyles = createStyles(({ colors, space, radius, size, shadow }) => ({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,19 +2,19 @@ import { lazy, Suspense } from 'react';
 import { View } from 'react-native';
 
 import { createStyles } from '@/hooks/useTheme';
+import type { Day } from '@domain/zurichTime';
 
-/** Every day is a 'YYYY-MM-DD' string. */
 export interface CalendarProps {
   /** Given by the caller, because today in Zurich need not be today on this phone. */
-  today: string;
-  selected?: string | null;
-  onSelect: (day: string) => void;
+  today: Day;
+  selected?: Day | null;
+  onSelect: (day: Day) => void;
   /** Days that get a dot. */
-  marked?: readonly string[];
+  marked?: readonly Day[];
   /** What the dot means, for screen readers. */
   markedLabel?: string;
   /** Earlier days cannot be chosen. */
-  minDay?: string;
+  minDay?: Day;
 }
 
 /** The month's title, the weekdays and six weeks, so that the arrows stay put from month to month. */

@@ -1,22 +1,21 @@
 import { createContext, use } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
 
 import { TIGHT_TEXT_SCALE } from '@/constants/typography';
 import { createStyles } from '@/hooks/useTheme';
+import type { Day } from '@domain/zurichTime';
 
 import type { CalendarProps } from './Calendar';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** The calendar renders its days without any props of ours. */
-export const CalendarDayContext = createContext<(CalendarProps & { nameOf: (day: string) => string }) | null>(
+export const CalendarDayContext = createContext<(CalendarProps & { describe: (day: Day) => string }) | null>(
   null,
 );
 
 export function CalendarDay({ date }: { date?: DateData }) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const calendar = use(CalendarDayContext);
   if (!calendar || !date) return null;
@@ -26,16 +25,10 @@ export function CalendarDay({ date }: { date?: DateData }) {
   const selected = day === calendar.selected;
   const marked = calendar.marked?.includes(day);
   const disabled = !!calendar.minDay && day < calendar.minDay;
-  const spoken = [
-    calendar.nameOf(day),
-    isToday && t('common.calendar.today'),
-    marked && calendar.markedLabel,
-    selected && t('common.calendar.selected'),
-  ];
 
   return (
     <Touchable
-      aria-label={spoken.filter(Boolean).join(', ')}
+      aria-label={calendar.describe(day)}
       disabled={disabled}
       onPress={() => calendar.onSelect(day)}
       style={[styles.day, isToday && styles.today, selected && styles.selected, disabled && styles.disabled]}

@@ -6,14 +6,14 @@ import { View } from 'react-native';
 import { Calendar as MonthGrid } from 'react-native-calendars';
 
 import { TIGHT_TEXT_SCALE } from '@/constants/typography';
-import { useLanguage } from '@/hooks/useLanguage';
 import { createStyles } from '@/hooks/useTheme';
+import type { Day } from '@domain/zurichTime';
 
 import type { CalendarProps } from './Calendar';
 import { CalendarDay, CalendarDayContext } from './CalendarDay';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { calendarNames } from './calendarNames';
+import { useCalendarNames } from './useCalendarNames';
 
 const MONDAY = 1;
 const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
@@ -21,7 +21,7 @@ const GRID_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 /** The library's own header is one slider that a keyboard cannot work, so ours stands above the grid. */
 const NoHeader = () => null;
 
-function firstOfMonth(day: string, monthsLater = 0) {
+function firstOfMonth(day: Day, monthsLater = 0) {
   const date = new Date(day);
   date.setUTCMonth(date.getUTCMonth() + monthsLater, 1);
   return date.toISOString().slice(0, 10);
@@ -30,8 +30,18 @@ function firstOfMonth(day: string, monthsLater = 0) {
 export function CalendarMonth(props: CalendarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const names = calendarNames(useLanguage());
+  const names = useCalendarNames();
   const [month, setMonth] = useState(firstOfMonth(props.selected || props.today));
+
+  const describe = (day: Day) =>
+    [
+      names.day(day),
+      day === props.today && t('format.today'),
+      props.marked?.includes(day) && props.markedLabel,
+      day === props.selected && t('common.calendar.selected'),
+    ]
+      .filter(Boolean)
+      .join(', ');
 
   return (
     <View style={styles.month}>
@@ -65,7 +75,7 @@ export function CalendarMonth(props: CalendarProps) {
           </Text>
         ))}
       </View>
-      <CalendarDayContext value={{ ...props, nameOf: names.day }}>
+      <CalendarDayContext value={{ ...props, describe }}>
         <MonthGrid
           key={month}
           initialDate={month}

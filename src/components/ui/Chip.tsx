@@ -36,7 +36,7 @@ export function Chip({ label, selected = false, role = 'radio', icon, ...rest }:
         theme={paperTheme}
         icon={icon && (() => <Icon icon={icon} size="sm" tone={selected ? 'onBrand' : 'default'} />)}
         style={[styles.chip, icon && styles.withIcon, selected && styles.selected]}
-        textStyle={[styles.label, selected && styles.selectedLabel]}
+        textStyle={[styles.label, icon && styles.labelAfterIcon, selected && styles.selectedLabel]}
       >
         {label}
       </PaperChip>
@@ -49,6 +49,15 @@ const useStyles = createStyles(({ colors, space, radius }) => ({
   chip: { borderWidth: 1, borderRadius: radius.pill, borderColor: colors.divider, pointerEvents: 'none' },
   withIcon: { paddingLeft: space.xs },
   selected: { borderColor: colors.brand, backgroundColor: colors.brand },
-  label: { minHeight: 0, marginVertical: space.md, color: colors.text },
+  label: {
+    minWidth: space.edge,
+    minHeight: 0,
+    marginVertical: space.md,
+    marginLeft: space.md,
+    marginRight: space.md,
+    textAlign: 'center',
+    color: colors.text,
+  },
+  labelAfterIcon: { marginLeft: space.sm },
   selectedLabel: { color: colors.onBrand },
 }));

@@ -2,6 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { View, type TextInput, type TextInputProps } from 'react-native';
 import { TextInput as PaperInput } from 'react-native-paper';
 
+import { size, space } from '@/constants/spacing';
 import { createStyles } from '@/hooks/useTheme';
 
 import { usePaperTheme } from './usePaperTheme';
@@ -26,6 +27,12 @@ export function Input({ label, invalid, round, left, right, ...rest }: InputProp
   const styles = useStyles();
   const paperTheme = usePaperTheme();
   const [rightWidth, setRightWidth] = useState(0);
+  // Inline, because in a browser Paper's own inline padding would win over a style sheet's.
+  const padding = {
+    paddingLeft: left ? size.touch : space.lg,
+    paddingRight: right ? rightWidth : space.lg,
+    ...(rest.multiline && { paddingTop: space.md, paddingBottom: space.md }),
+  };
   return (
     <View>
       <PaperInput
@@ -36,12 +43,7 @@ export function Input({ label, invalid, round, left, right, ...rest }: InputProp
         error={invalid}
         style={!rest.multiline && (round ? styles.low : styles.line)}
         outlineStyle={round && styles.round}
-        contentStyle={[
-          styles.text,
-          rest.multiline && styles.lines,
-          !!left && styles.afterLeft,
-          !!right && { paddingRight: rightWidth },
-        ]}
+        contentStyle={[styles.text, rest.multiline && styles.lines, padding]}
         {...rest}
       />
       {!!left && <View style={[styles.accessory, styles.left]}>{left}</View>}
@@ -57,13 +59,12 @@ export function Input({ label, invalid, round, left, right, ...rest }: InputProp
   );
 }
 
-const useStyles = createStyles(({ space, radius, size }) => ({
+const useStyles = createStyles(({ radius }) => ({
   line: { height: size.field },
   low: { height: size.touch },
   round: { borderRadius: radius.pill },
   text: { minWidth: 0 },
-  lines: { minHeight: 2 * size.field, paddingTop: space.md, paddingBottom: space.md },
-  afterLeft: { paddingLeft: size.touch },
+  lines: { minHeight: 2 * size.field },
   accessory: { position: 'absolute', top: 0, bottom: 0, flexDirection: 'row', alignItems: 'center' },
   left: { left: space.lg, pointerEvents: 'none' },
   right: { right: 0, paddingRight: space.xxs },

@@ -53,6 +53,8 @@ export function SheetPanel({ title, onClose, children }: Omit<SheetProps, 'open'
                   accessibilityLabel={null}
                   enablePanDownToClose
                   enableOverDrag={false}
+                  // Leaves no spare room below the sheet, which a browser would scroll into view.
+                  overDragResistanceFactor={0}
                   enableContentPanningGesture={false}
                   animationConfigs={SLIDE}
                   animatedIndex={index}
@@ -85,6 +87,7 @@ const useStyles = createStyles(({ colors, radius, column }) => ({
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.background,
+    boxShadow: `0 0 0 1px ${colors.divider}`,
   },
   content: { gap: space.md, paddingHorizontal: space.edge, paddingTop: space.xs },
 }));

@@ -1,37 +1,17 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, View } from 'react-native';
+import { View } from 'react-native';
 
-import { motion, opacity } from '@/constants/spacing';
-import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { createStyles } from '@/hooks/useTheme';
 
 import { Card } from './Card';
-import { animationDriver } from './animationDriver';
+import { Pulse } from './Motion';
 
 /** The outline of a list of cards, pulsing while the real one loads. */
 export function SkeletonList({ rows = 5 }: { rows?: number }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const reducedMotion = useReducedMotion();
-  const [pulse] = useState(() => new Animated.Value(1));
-
-  useEffect(() => {
-    if (reducedMotion) return;
-    const fadeTo = (toValue: number) =>
-      Animated.timing(pulse, { toValue, duration: motion.pulseMs, ...animationDriver });
-    const loop = Animated.loop(Animated.sequence([fadeTo(opacity.disabled), fadeTo(1)]));
-    loop.start();
-    return () => loop.stop();
-  }, [pulse, reducedMotion]);
-
   return (
-    <Animated.View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={[styles.list, { opacity: pulse }]}
-    >
+    <Pulse accessible role="progressbar" aria-label={t('common.loading')} style={styles.list}>
       {Array.from({ length: rows }, (_, row) => (
         <Card key={row} style={styles.card}>
           <View style={styles.tile} />
@@ -41,7 +21,7 @@ export function SkeletonList({ rows = 5 }: { rows?: number }) {
           </View>
         </Card>
       ))}
-    </Animated.View>
+    </Pulse>
   );
 }
 

@@ -1,13 +1,10 @@
-import { useEffect, useState } from 'react';
-import { Animated, View } from 'react-native';
+import { View } from 'react-native';
 
-import { motion } from '@/constants/spacing';
-import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { createStyles } from '@/hooks/useTheme';
 import { haptics } from '@/services/haptics';
 
+import { Slide } from './Motion';
 import { Touchable } from './Touchable';
-import { animationDriver } from './animationDriver';
 
 const THUMB = 24;
 const INSET = 3;
@@ -24,16 +21,6 @@ interface ToggleProps {
 
 export function Toggle({ value, onValueChange, label, disabled, onDark }: ToggleProps) {
   const styles = useStyles();
-  const duration = useReducedMotion() ? 0 : motion.quickMs;
-  const toValue = value ? TRAVEL : 0;
-  const [translateX] = useState(() => new Animated.Value(toValue));
-
-  useEffect(() => {
-    const slide = Animated.timing(translateX, { toValue, duration, ...animationDriver });
-    slide.start();
-    return () => slide.stop();
-  }, [translateX, toValue, duration]);
-
   return (
     <Touchable
       role="switch"
@@ -49,9 +36,7 @@ export function Toggle({ value, onValueChange, label, disabled, onDark }: Toggle
       <View
         style={[styles.track, onDark && styles.offOnDark, value && (onDark ? styles.onOnDark : styles.on)]}
       >
-        <Animated.View
-          style={[styles.thumb, value && !onDark && styles.thumbOn, { transform: [{ translateX }] }]}
-        />
+        <Slide x={value ? TRAVEL : 0} style={[styles.thumb, value && !onDark && styles.thumbOn]} />
       </View>
     </Touchable>
   );

@@ -1,2 +1,0 @@
-/** Runs an animation off the JavaScript thread. */
-export const animationDriver = { useNativeDriver: true };
