@@ -3,6 +3,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import { totalRappen } from '@domain/money';
 import { suitsUnit } from '@domain/quantity';
 import { CODE_ALPHABET, CODE_LENGTH, QR_TOKEN_BYTES } from '@domain/reservationCode';
+import type { Offer } from '@domain/schemas/offer';
 import type { NewReservation, Reservation, ReservationItem } from '@domain/schemas/reservation';
 import type { PickupSlot } from '@domain/schemas/slot';
 import { reservationSearchKey } from '@domain/search';
@@ -25,6 +26,8 @@ export const drawCode = () =>
 
 async function takeGoods(write: Write, wanted: NewReservation['items']): Promise<ReservationItem[]> {
   const items: ReservationItem[] = [];
+  // An offer can fill several lines. Storing its stock only at the end keeps a refusal's record true.
+  const stocks = new Map<string, Pick<Offer, 'stockThousandths'>>();
   for (const [index, { offerId, quantity }] of wanted.entries()) {
     const record = toOffer(await requireOffer(write, offerId));
     if (!suitsUnit(quantity, record.unit)) {
@@ -33,10 +36,9 @@ async function takeGoods(write: Write, wanted: NewReservation['items']): Promise
     }
     if (record.status === 'paused') throw new Refusal('offer_paused', 'The offer is paused.', { record });
 
-    const left = takeFromStock(record, quantity);
+    const left = takeFromStock({ ...record, ...stocks.get(offerId) }, quantity);
     if (!left) throw new Refusal('out_of_stock', 'Not enough of the offer is left.', { record });
-    if (left.stockThousandths !== null)
-      await updateOffer(write, offerId, { stockThousandths: left.stockThousandths });
+    stocks.set(offerId, left);
 
     items.push({
       offerId,
@@ -45,6 +47,10 @@ async function takeGoods(write: Write, wanted: NewReservation['items']): Promise
       unit: record.unit,
       unitPriceRappen: record.priceRappen,
     });
+  }
+
+  for (const [offerId, { stockThousandths }] of stocks) {
+    if (stockThousandths !== null) await updateOffer(write, offerId, { stockThousandths });
   }
   return items;
 }

@@ -1,3 +1,6 @@
+import countBy from 'lodash/countBy';
+import times from 'lodash/times';
+
 /** Calls routes under /api over HTTP. Unlike the app's client, it hands back refusals as they came. */
 export function createClient(url: string, headers: Record<string, string> = {}) {
   async function call(method: string, path: string, body?: unknown) {
@@ -29,8 +32,7 @@ export function createClient(url: string, headers: Record<string, string> = {}) 
   };
 }
 
-export type Client = ReturnType<typeof createClient>;
-export type Answer = Awaited<ReturnType<Client['call']>>;
+type Answer = Awaited<ReturnType<ReturnType<typeof createClient>['call']>>;
 
 /** The body of an answer that must be a success. */
 export async function succeeded(answering: Promise<Answer>) {
@@ -41,6 +43,10 @@ export async function succeeded(answering: Promise<Answer>) {
 
 /** `200`, or `409 overlap` for a refusal. */
 export const outcome = ({ status, body }: Answer) => (status < 300 ? `${status}` : `${status} ${body.code}`);
+
+/** Sends requests all at once, and counts their outcomes. */
+export const tally = async (count: number, send: (index: number) => Promise<Answer>) =>
+  countBy(await Promise.all(times(count, send)), outcome);
 
 export function formWith(file: Uint8Array | string, fields: Record<string, string | number> = {}) {
   const form = new FormData();
