@@ -6,6 +6,7 @@ import { AccountGate } from '@/components/frame/AccountGate';
 import { CrashScreen } from '@/components/frame/CrashScreen';
 import { Themed } from '@/components/frame/Themed';
 import { ToastHost } from '@/components/frame/ToastHost';
+import { TapShield } from '@/components/ui/TapShield';
 import { useStartUp } from '@/hooks/useStartUp';
 
 void SplashScreen.preventAutoHideAsync();
@@ -33,6 +34,7 @@ export default function RootLayout() {
         <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
       </AccountGate>
       <ToastHost />
+      <TapShield />
     </Themed>
   );
 }

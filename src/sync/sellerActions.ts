@@ -36,7 +36,11 @@ export function createSellerActions(queue: Queue, view: () => ShopView) {
             payload: { code, from: status, to, reason: reason ?? null },
           }));
       const ids = await queue.add(plan, { undoable });
-      return { count: ids.length, undo: () => queue.undo(ids) };
+      return {
+        count: ids.length,
+        undo: () => queue.undo(ids),
+        onHoldEnd: (listener: () => void) => queue.onHoldEnd(ids, listener),
+      };
     },
 
     setSlotState: (slots: readonly PickupSlot[], state: PickupSlot['state']) =>

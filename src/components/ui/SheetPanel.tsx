@@ -11,6 +11,7 @@ import { createStyles } from '@/hooks/useTheme';
 
 import type { SheetProps } from './Sheet';
 import { SheetHeader, SheetHeaderContext } from './SheetHeader';
+import { TapShield } from './TapShield';
 
 const SLIDE = { duration: motion.quickMs };
 
@@ -74,6 +75,7 @@ export function SheetPanel({ title, onClose, children }: Omit<SheetProps, 'open'
             </View>
           </KeyboardAvoidingView>
         </View>
+        <TapShield />
       </GestureHandlerRootView>
     </Modal>
   );

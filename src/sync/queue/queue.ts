@@ -147,6 +147,16 @@ export async function openQueue({ shelf, clock, newId, now, makeRoom }: Options)
         return true;
       }),
 
+    /** Calls `listener` once these actions can no longer be undone. */
+    onHoldEnd(ids: readonly string[], listener: () => void) {
+      if (store.getState().held !== ids) return listener();
+      const stop = store.subscribe(({ held }) => {
+        if (held === ids) return;
+        stop();
+        listener();
+      });
+    },
+
     next() {
       const { actions, held } = store.getState();
       const first = actions.find(isWaiting);

@@ -1,0 +1,16 @@
+import type { Reservation } from './schemas/reservation';
+import { hasEnded, type SlotTimes } from './slots';
+import { zurichDay } from './zurichTime';
+
+/** What the seller takes for these reservations at the stall. */
+export const dueRappen = (reservations: readonly Pick<Reservation, 'paymentState' | 'totalRappen'>[]) =>
+  reservations.reduce(
+    (sum, { paymentState, totalRappen }) => sum + (paymentState === 'paid' ? 0 : totalRappen),
+    0,
+  );
+
+/** A slot that runs past midnight stays today's until it ends. */
+export function isTodaysSlot(slot: SlotTimes, now: number): boolean {
+  const ongoing = Date.parse(slot.startsAt) <= now && !hasEnded(slot, now);
+  return ongoing || zurichDay(slot.startsAt) === zurichDay(now);
+}
