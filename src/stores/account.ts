@@ -4,12 +4,19 @@ import { useStore } from 'zustand';
 
 import { API_URL } from '@/services/backend/address';
 import { createHttpTransport } from '@/services/backend/httpTransport';
+import { photoFilesOf } from '@/services/photos/photoFiles';
 import { secrets } from '@/services/secrets';
 import { createAccount } from '@/sync/account';
 import { systemClock } from '@/sync/device';
 
 export const account = createAccount(
-  { storage: AsyncStorage, transport: createHttpTransport(API_URL), clock: systemClock, newId: randomUUID },
+  {
+    storage: AsyncStorage,
+    transport: createHttpTransport(API_URL),
+    clock: systemClock,
+    newId: randomUUID,
+    photoFilesOf,
+  },
   secrets,
 );
 

@@ -1,4 +1,5 @@
 import type { Transport } from '@/services/backend/transport';
+import type { PhotoFiles } from '@/services/photos/photo';
 
 /** The part of AsyncStorage that Gerla uses. */
 export interface KeyValueStorage {
@@ -29,4 +30,5 @@ export interface Device {
   transport: Transport;
   clock: Clock;
   newId(): string;
+  photoFilesOf(sellerId: string): PhotoFiles;
 }

@@ -12,6 +12,8 @@ import { createRefresher } from './cache/refresher';
 import { type ById, byId, emptyWorkingSet, firstDayKept } from './cache/workingSet';
 import { openConnection } from './connection';
 import type { Device } from './device';
+import { openDrafts } from './offers/drafts';
+import { openUploads } from './photos/uploads';
 import { createDeliver } from './queue/deliver';
 import { openQueue } from './queue/queue';
 import { createSender } from './queue/sender';
@@ -64,6 +66,11 @@ export async function openShop(device: Device, signIn: SignIn, events: SignInEve
   const refresher = createRefresher(catchUp, clock, signal);
   const sender = createSender({ queue, clock, signal, deliver, onDrained: () => void refresher.refresh() });
 
+  const { refresh } = refresher;
+  const files = device.photoFilesOf(signIn.seller.id);
+  const drafts = await openDrafts(shelf, signal);
+  const uploads = await openUploads({ shelf, files, api, queue, cache, clock, signal, refresh });
+
   async function catchUp(): Promise<void> {
     const covered = queue.answeredIds();
     const snapshot = await fetchSnapshot(cache.getState(), api, now);
@@ -78,7 +85,7 @@ export async function openShop(device: Device, signIn: SignIn, events: SignInEve
   async function close() {
     lifetime.abort();
     queries.clear();
-    await refresher.idle();
+    await Promise.all([refresher.idle(), drafts.idle(), uploads.idle()]);
     await queue.release();
   }
 
@@ -96,7 +103,10 @@ export async function openShop(device: Device, signIn: SignIn, events: SignInEve
     now,
     newId,
     close,
-    refresh: refresher.refresh,
+    refresh,
+    drafts,
+    uploads,
+    photoFiles: files,
     dismissNotices: queue.dismiss,
     dismissUnreadable: shelf.markUnreadableReported,
 
