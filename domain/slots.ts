@@ -3,6 +3,7 @@ import { sameTimeDaysLater } from './zurichTime';
 
 export type SlotTimes = Pick<PickupSlot, 'startsAt' | 'endsAt'>;
 
+export const hasStarted = (slot: Pick<PickupSlot, 'startsAt'>, now: number) => Date.parse(slot.startsAt) <= now;
 export const hasEnded = (slot: Pick<PickupSlot, 'endsAt'>, now: number) => Date.parse(slot.endsAt) <= now;
 
 /** A slot that has ended is closed, whatever its toggle last said. */
