@@ -1,14 +1,7 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { motion, opacity, space } from '@/constants/spacing';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
-
-declare module 'react-native' {
-  interface ViewStyle {
-    /** react-native-web has it, but Expo's types for it do not. */
-    animationKeyframes?: Record<string, ViewStyle>[];
-  }
-}
 
 // These use CSS. In a browser, Animated renders through React on every frame, and each of those renders
 // restarts the work on a lazily loaded screen, which then never appears.
@@ -28,14 +21,17 @@ export function Pulse({ style, ...rest }: ViewProps) {
   return <View style={[style, moves && styles.pulse]} {...rest} />;
 }
 
+/** react-native-web has this style, but Expo's types for it do not. */
+const keyframes = (frames: Record<string, ViewStyle>) => ({ animationKeyframes: [frames] });
+
 const styles = StyleSheet.create({
   slide: { transitionProperty: 'transform', transitionDuration: `${motion.quickMs}ms` },
   rise: {
-    animationKeyframes: [{ from: { transform: `translateY(${space.lg}px)` } }],
+    ...keyframes({ from: { transform: `translateY(${space.lg}px)` } }),
     animationDuration: `${motion.quickMs}ms`,
   },
   pulse: {
-    animationKeyframes: [{ to: { opacity: opacity.disabled } }],
+    ...keyframes({ to: { opacity: opacity.disabled } }),
     animationDuration: `${motion.pulseMs}ms`,
     animationDirection: 'alternate',
     animationIterationCount: 'infinite',
