@@ -8,6 +8,20 @@ const shared = {
   moduleNameMapper: aliases,
 };
 
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testEnvironment: '<rootDir>/test/phone/environment.js',
+  testMatch: ['**/*.phone.test.ts?(x)'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phone/mocks.ts'],
+  moduleNameMapper: {
+    ...aliases,
+    // Jest cannot load the ES modules that lucide offers to React Native.
+    '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+});
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -18,5 +32,7 @@ module.exports = {
       testMatch: ['**/*.test.ts', '!**/*.phone.test.ts'],
       transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
     },
+    phone('ios'),
+    phone('android'),
   ],
 };
