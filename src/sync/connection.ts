@@ -19,9 +19,11 @@ export async function openConnection(shelf: Shelf, clock: Clock) {
   const store = createStore(() => ({ offline: false, offset: storedOffset }));
   let callsStarted = 0;
   let latestEnded = 0;
+  let earliest = 0;
 
   /** The server stamped its answer at some moment between `sentAt` and now. */
   function correctClock(serverTime: number, sentAt: number) {
+    earliest = 0;
     const [least, most] = [serverTime - clock.now(), serverTime - sentAt];
     const fits = (candidate: number) => candidate > least - TOLERANCE_MS && candidate < most + TOLERANCE_MS;
     if (fits(store.getState().offset)) return;
@@ -34,17 +36,22 @@ export async function openConnection(shelf: Shelf, clock: Clock) {
   return {
     store,
     /** The server's time, also on a phone whose clock is wrong. */
-    now: () => clock.now() + store.getState().offset,
+    now: () => Math.max(clock.now() + store.getState().offset, earliest),
+
+    /** A flat battery can reset a clock by years. Until the server answers, the last known time is closer. */
+    notBefore(instant: number) {
+      earliest = instant;
+    },
 
     onCall() {
       const number = ++callsStarted;
       const sentAt = clock.now();
       return ({ answered, date = '' }: Contact) => {
+        if (Date.parse(date)) correctClock(Date.parse(date), Math.min(sentAt, clock.now()));
         // A call that hung since before the signal came back says nothing about now.
         if (number < latestEnded) return;
         latestEnded = number;
         if (store.getState().offline === answered) store.setState({ offline: !answered });
-        if (Date.parse(date)) correctClock(Date.parse(date), sentAt);
       };
     },
   };

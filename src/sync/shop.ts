@@ -36,9 +36,10 @@ export async function openShop(device: Device, signIn: SignIn, events: SignInEve
   const queries = new QueryClient({ defaultOptions: { queries: { networkMode: 'always', retry: false } } });
 
   const cacheStorage = createCacheStorage(shelf, newId);
-  const queue = await openQueue({ shelf, clock, newId, now, makeRoom: cacheStorage.makeRoom });
+  const queue = await openQueue({ shelf, clock, newId, now, signal, makeRoom: cacheStorage.makeRoom });
   // The server can replace a cache that will not load. Nothing can replace a queue, so that failure is thrown.
   const stored = await cacheStorage.load().catch(() => null);
+  connection.notBefore(stored?.asOf ?? 0);
   const cache = createStore<Snapshot>(
     () =>
       stored ?? {

@@ -6,6 +6,7 @@ import { returnToStock } from '@domain/stock';
 
 import type { ById, WorkingSet } from './cache/workingSet';
 import { isRefused, type PendingAction, type QueuedMove } from './queue/pendingAction';
+import { sameItems } from './sameItems';
 
 /** What the seller sees: the last server state, with the queued actions applied on top. */
 export interface ShopView extends WorkingSet {
@@ -31,12 +32,20 @@ function afterMove(reservation: Reservation, move: QueuedMove): Reservation {
   return withMove({ ...reservation, status }, { to, reason, at: move.createdAt, by: 'seller' });
 }
 
+/** The same copy and moves give the same object, so a tap redraws one row however many wait. */
+const lastShown = new WeakMap<Reservation, { moves: readonly QueuedMove[]; shown: Reservation }>();
+
 function afterMoves(copy: Reservation, moves: readonly QueuedMove[] = []): Reservation {
+  const last = lastShown.get(copy);
+  if (last && sameItems(last.moves, moves)) return last.shown;
+
   const newest = moves.reduce(
     (known, move) => newerCopy(known, isRefused(move) ? move.answer.reservation : null),
     copy,
   );
-  return moves.reduce(afterMove, newest);
+  const shown = moves.reduce(afterMove, newest);
+  lastShown.set(copy, { moves, shown });
+  return shown;
 }
 
 /** Copies a collection on its first change only, so that untouched ones keep their identity. */

@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Snapshot } from './cache/cacheStorage';
 import type { Connection } from './connection';
 import type { CancelTimer, Clock } from './device';
 import { isRefused, isWaiting, type PendingAction, type RefusedAction } from './queue/pendingAction';
 import type { Queue } from './queue/queue';
+import { sameItems } from './sameItems';
 import type { Shelf } from './shelf';
 
 /** On a good connection an action is answered well within this, so "to sync" never flashes. */
@@ -70,7 +70,7 @@ export function watchSyncStatus({ queue, connection, cache, shelf, clock, signal
       asOf: cache.getState().asOf,
       waiting,
       toSync: new Set(late.map(({ recordId }) => recordId)),
-      refused: shallow<readonly RefusedAction[]>(before.refused, refused) ? before.refused : refused,
+      refused: sameItems(before.refused, refused) ? before.refused : refused,
       unreadable: shelf.unreadable.getState().names,
     }));
   }

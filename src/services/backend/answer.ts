@@ -10,7 +10,9 @@ const has = (body: unknown, field: PropertyKey) => typeof body === 'object' && b
 
 function failureIn({ status, body }: BackendResponse): Failure {
   if (status >= 500 || status === 429) return { kind: 'busy', status };
-  if (status < 400 || !has(body, 'code') || !has(body, 'message')) return { kind: 'unreachable' };
+  // Gateways and hotspots send errors too, as pages or with a number for a code.
+  const fromTheApi = has(body, 'message') && typeof (body as Refusal).code === 'string';
+  if (status < 400 || !fromTheApi) return { kind: 'unreachable' };
   return { ...(body as Refusal), kind: 'refused', status };
 }
 

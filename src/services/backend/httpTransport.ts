@@ -23,6 +23,7 @@ export function createHttpTransport(baseURL: string): Transport {
     };
 
     heard();
+    if (signal?.aborted) abort();
     signal?.addEventListener('abort', abort);
     try {
       const response = await axios.request<unknown>({

@@ -3,14 +3,15 @@ import type { Day } from '@domain/zurichTime';
 
 import { seal } from '../envelope';
 import { createLane } from '../lane';
+import { sameItems } from '../sameItems';
 import type { Shelf } from '../shelf';
 import { decodeShard, encodeShard, fromShards, type Shard, toShards } from './shards';
 import type { WorkingSet } from './workingSet';
 
 /** Half of Android's 6 MB. The rest is the queue's. */
-export const CACHE_CHARACTERS = 3_000_000;
+const CACHE_CHARACTERS = 3_000_000;
 
-export const CACHE_FOLDER = 'cache/';
+const CACHE_FOLDER = 'cache/';
 const INDEX = `${CACHE_FOLDER}index`;
 const SHARDS = `${CACHE_FOLDER}shards/`;
 
@@ -35,9 +36,12 @@ interface PlacedShard extends Shard {
 
 const sizeOf = (shards: readonly PlacedShard[]) => shards.reduce((sum, { size }) => sum + size, 0);
 const namesOf = (shards: readonly PlacedShard[]) => shards.map(({ name }) => name);
-const sameRecords = (one: Shard, other: Shard) =>
-  one.records.length === other.records.length &&
-  one.records.every((record, at) => record === other.records[at]);
+
+/** The half of the reservations that is furthest from now. */
+function leastNeeded<Piece extends Shard>(shards: readonly Piece[]) {
+  const dispensable = shards.filter(({ collection }) => collection === 'reservations');
+  return dispensable.slice(Math.floor(dispensable.length / 2));
+}
 
 function decodeIndex(data: unknown): Index {
   const index = data as Index;
@@ -82,7 +86,7 @@ export function createCacheStorage(shelf: Shelf, newId: () => string) {
 
     for (const shard of shards) {
       const old = byFirstRecord.get(shard.records[0]);
-      const unchanged = old && sameRecords(old, shard) ? old : undefined;
+      const unchanged = old && sameItems(old.records, shard.records) ? old : undefined;
       const text = unchanged ? '' : seal(encodeShard(shard));
       const next = unchanged ?? { ...shard, name: SHARDS + newId(), size: text.length };
       room -= next.size;
@@ -98,8 +102,9 @@ export function createCacheStorage(shelf: Shelf, newId: () => string) {
     await shelf.remove(namesOf(shards));
   }
 
-  async function save({ workingSet, revision, asOf }: Snapshot, now: number) {
-    const shards = toShards(workingSet, now);
+  const makeRoom = () => drop(leastNeeded(placed));
+
+  async function store({ workingSet, revision, asOf }: Snapshot, shards: readonly Shard[]) {
     const { kept, writes } = plan(shards);
     const outdated = placed.filter((shard) => !kept.includes(shard));
     const { firstDay, seller } = workingSet;
@@ -124,16 +129,21 @@ export function createCacheStorage(shelf: Shelf, newId: () => string) {
     await shelf.remove(namesOf(outdated));
   }
 
+  /** On a full phone a part is stored: until something is, answered actions cannot leave the queue. */
+  async function save(snapshot: Snapshot, shards: readonly Shard[]): Promise<void> {
+    await store(snapshot, shards).catch(async (error: unknown) => {
+      const spared = leastNeeded(shards).length;
+      if (spared === 0) throw error;
+      await makeRoom();
+      await save({ ...snapshot, revision: null }, shards.slice(0, -spared));
+    });
+  }
+
   return {
     load: () => inTurn(load),
-    save: (snapshot: Snapshot, now: number) => inTurn(() => save(snapshot, now)),
+    save: (snapshot: Snapshot, now: number) =>
+      inTurn(() => save(snapshot, toShards(snapshot.workingSet, now))),
     clear: () => inTurn(() => shelf.clear(CACHE_FOLDER)),
-
-    /** Gives up the half of the reservations that is furthest from now. */
-    makeRoom: () =>
-      inTurn(() => {
-        const dispensable = placed.filter(({ collection }) => collection === 'reservations');
-        return drop(dispensable.slice(Math.floor(dispensable.length / 2)));
-      }),
+    makeRoom: () => inTurn(makeRoom),
   };
 }

@@ -7,10 +7,11 @@ import { byId, firstDayKept, withChanges, type WorkingSet } from './workingSet';
 
 /** The server's state as of now: from `/changes` where the known revision still counts, else from the lists. */
 export async function fetchSnapshot(known: Snapshot, api: SellerApi, now: () => number): Promise<Snapshot> {
-  async function fromChanges(workingSet: WorkingSet, since: string) {
+  async function fromChanges(workingSet: WorkingSet, since: string): Promise<Snapshot> {
     const changes = await api.changes(since);
-    // The window never moves back: what lay before it was not loaded.
-    const firstDay = firstDayKept(now()) > workingSet.firstDay ? firstDayKept(now()) : workingSet.firstDay;
+    const firstDay = firstDayKept(now());
+    // A clock that ran ahead has cost the cache days that only the lists can bring back.
+    if (firstDay < workingSet.firstDay) return fromLists();
     return {
       workingSet: withChanges(workingSet, changes, firstDay),
       revision: changes.revision,

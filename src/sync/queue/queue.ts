@@ -29,6 +29,8 @@ interface QueueState {
 interface Options extends Pick<Device, 'clock' | 'newId'> {
   shelf: Shelf;
   now(): number;
+  /** From then on the storage may be another tab's, so no action is taken. */
+  signal: AbortSignal;
   /** Frees storage after a failed write: the queue matters more than the cache. */
   makeRoom(): Promise<void>;
 }
@@ -36,12 +38,14 @@ interface Options extends Pick<Device, 'clock' | 'newId'> {
 const nameOf = (action: PendingAction) => FOLDER + action.id;
 const unsettled = (actions: readonly PendingAction[]) =>
   actions.filter((action) => !(isRefused(action) && action.answer.settled));
+const isOpenNotice = (action: PendingAction) =>
+  isRefused(action) && !(action.answer.settled && action.answer.dismissed);
 
 /**
  * The stored queue, one entry for each action, so that a tap costs the same however many wait.
  * It exists only once loaded, and all its changes take turns in one lane.
  */
-export async function openQueue({ shelf, clock, newId, now, makeRoom }: Options) {
+export async function openQueue({ shelf, clock, newId, now, signal, makeRoom }: Options) {
   const loaded = await shelf.read(await shelf.names(FOLDER), decodeAction);
   loaded.sort((one, other) => one.position - other.position);
 
@@ -91,14 +95,14 @@ export async function openQueue({ shelf, clock, newId, now, makeRoom }: Options)
   /** An accepted action ends once it is settled; a refused one must also have been dismissed. */
   const finish = (ids: readonly string[], step: 'settled' | 'dismissed') =>
     inTurn(() => {
-      const marked = find(ids).map((action) =>
-        isRefused(action) ? { ...action, answer: { ...action.answer, [step]: true } } : action,
-      );
-      const stays = (action: PendingAction) =>
-        isRefused(action) && !(action.answer.settled && action.answer.dismissed);
+      const marked = find(ids)
+        .filter((action) => step === 'settled' || isRefused(action))
+        .map((action) =>
+          isRefused(action) ? { ...action, answer: { ...action.answer, [step]: true } } : action,
+        );
       return commit(
-        marked.filter(stays),
-        marked.filter((action) => !stays(action)),
+        marked.filter(isOpenNotice),
+        marked.filter((action) => !isOpenNotice(action)),
       );
     });
 
@@ -117,6 +121,7 @@ export async function openQueue({ shelf, clock, newId, now, makeRoom }: Options)
     /** `plan` runs in its turn, so it sees every earlier action. Rejects if storing fails. */
     add: (plan: () => Intent[], { undoable = false } = {}) =>
       inTurn(async () => {
+        if (signal.aborted) throw new Error('The queue is closed');
         const createdAt = toIso(now());
         const added = plan().map((intent) => ({
           ...intent,
@@ -172,11 +177,12 @@ export async function openQueue({ shelf, clock, newId, now, makeRoom }: Options)
         return answer.accepted ? note(answered) : commit(answered, []);
       }),
 
-    /** The answered actions that a `/changes` starting now will cover. */
-    answeredIds: () =>
-      unsettled(store.getState().actions)
-        .filter((action) => !isWaiting(action))
-        .map(({ id }) => id),
+    /** The answered actions that a `/changes` starting now will cover. None leaves ahead of one that waits. */
+    answeredIds() {
+      const onTop = unsettled(store.getState().actions);
+      const firstWaiting = onTop.findIndex(isWaiting);
+      return onTop.slice(0, firstWaiting < 0 ? undefined : firstWaiting).map(({ id }) => id);
+    },
 
     /** Takes the customers' details out of the notices, which stay. */
     forgetCustomers: () =>
