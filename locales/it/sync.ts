@@ -1,7 +1,118 @@
 import type { sync as english } from '../en/sync';
 
 export const sync: typeof english = {
+  title: 'Sincronizzazione',
+  tryNow: 'Prova ora',
   notStored: 'Questo telefono non ha potuto salvare. Liberi spazio e riprovi.',
   storageFailed:
     'Al momento Gerla non può usare la memoria di questo telefono. Nulla di ciò che era in attesa è stato eliminato.',
+  banner: {
+    asOf: 'stato: {{time}}',
+    toSync: '{{count}} da sincronizzare',
+    notices_one: '{{count}} avviso',
+    notices_other: '{{count}} avvisi',
+  },
+  state: { offline: 'Offline', sending: 'Invio in corso', current: 'Tutto inviato' },
+  explanation: {
+    offline: 'Continui come sempre. Ciò che fa resta su questo telefono e parte da solo.',
+    sending: 'Le Sue azioni partono una dopo l’altra.',
+    current: 'Su questo telefono non c’è nulla in attesa.',
+  },
+  lastContact: 'Ultimo aggiornamento: {{moment}}',
+  stillOffline: 'Ancora nessuna connessione. Gerla continua a provare.',
+  waiting: 'In attesa di invio',
+  settings: 'Impostazioni',
+  step: {
+    confirmed: 'Confermata',
+    ready: 'Segnata come pronta',
+    collected: 'Consegnata',
+    cancelled: 'Annullata',
+    no_show: 'Segnata come non ritirata',
+    open: 'Aperta',
+    closed: 'Chiusa',
+    active: 'Attivata',
+    paused: 'Messa in pausa',
+    settings: 'Modificate',
+  },
+  notices: {
+    title: 'Avvisi',
+    dismiss: 'Ho capito',
+    call: 'Chiama',
+    callCustomer: 'Chiama {{name}}',
+    showAll: 'Mostra tutte ({{count}})',
+    value: 'Valore della merce',
+    kind: { goodsOut: 'La merce è uscita', overruled: 'Non è andato a buon fine', repeat: 'Già fatto' },
+    did: {
+      confirmed_one: 'Ha confermato questa prenotazione.',
+      confirmed_other: 'Ha confermato {{count}} prenotazioni.',
+      ready_one: 'Ha segnato questa prenotazione come pronta.',
+      ready_other: 'Ha segnato {{count}} prenotazioni come pronte.',
+      collected_one: 'Ha consegnato questa prenotazione.',
+      collected_other: 'Ha consegnato {{count}} prenotazioni.',
+      cancelled_one: 'Ha annullato questa prenotazione.',
+      cancelled_other: 'Ha annullato {{count}} prenotazioni.',
+      no_show_one: 'Ha segnato questa prenotazione come non ritirata.',
+      no_show_other: 'Ha segnato {{count}} prenotazioni come non ritirate.',
+      open_one: 'Ha aperto questa fascia.',
+      open_other: 'Ha aperto {{count}} fasce.',
+      closed_one: 'Ha chiuso questa fascia.',
+      closed_other: 'Ha chiuso {{count}} fasce.',
+      active_one: 'Ha attivato questa offerta.',
+      active_other: 'Ha attivato {{count}} offerte.',
+      paused_one: 'Ha messo in pausa questa offerta.',
+      paused_other: 'Ha messo in pausa {{count}} offerte.',
+      settings: 'Ha modificato le Sue impostazioni.',
+    },
+    cause: {
+      repeat_one: 'Questa prenotazione era già stata gestita su un altro telefono. Non deve fare nulla.',
+      repeat_other:
+        'Queste {{count}} prenotazioni erano già state gestite su un altro telefono. Non deve fare nulla.',
+      customerCancelled_one: 'Il cliente l’aveva annullata, quindi resta annullata.',
+      customerCancelled_other: 'I clienti le avevano annullate, quindi restano annullate.',
+      cancelled_one: 'Era stata annullata su un altro telefono, quindi resta annullata.',
+      cancelled_other: 'Erano state annullate su un altro telefono, quindi restano annullate.',
+      collected_one: 'La consegna era già stata confermata su un altro telefono.',
+      collected_other: 'Le consegne erano già state confermate su un altro telefono.',
+      no_show_one: 'Era stata segnata come non ritirata su un altro telefono, e tale resta.',
+      no_show_other: 'Erano state segnate come non ritirate su un altro telefono, e tali restano.',
+      ready_one: 'Era stata segnata come pronta su un altro telefono e non si poteva più annullare.',
+      ready_other: 'Erano state segnate come pronte su un altro telefono e non si potevano più annullare.',
+      tooEarly: 'L’orario di ritiro non era ancora finito, quindi non è cambiato nulla.',
+      slotEnded: 'L’orario di ritiro era già finito, quindi nessuno può più prenotare.',
+      gone_one: 'Non esiste più.',
+      gone_other: 'Non esistono più.',
+      declined: 'Il Suo marketplace non l’ha accettato, quindi non è cambiato nulla.',
+    },
+  },
+  unreadable: {
+    title: 'Alcuni dati salvati sono illeggibili',
+    actions_one:
+      '{{count}} azione su questo telefono è danneggiata e forse non è partita. È stata messa da parte. Controlli le ultime consegne e modifiche.',
+    actions_other:
+      '{{count}} azioni su questo telefono sono danneggiate e forse non sono partite. Sono state messe da parte. Controlli le ultime consegne e modifiche.',
+    other:
+      'Sono stati messi da parte e gli elenchi si ricaricano da soli. Nessuna consegna è coinvolta, ma controlli le ultime foto e bozze.',
+  },
+  signOut: {
+    label: 'Esci',
+    title_one: '{{count}} azione non è ancora partita',
+    title_other: '{{count}} azioni non sono ancora partite',
+    message:
+      'Ciò che è in attesa resta su questo telefono e parte quando accede di nuovo qui. Fino ad allora il Suo marketplace e i Suoi clienti non ne sapranno nulla.',
+    offlineTitle: 'Uscire senza connessione?',
+    offlineMessage:
+      'Le prenotazioni vengono rimosse da questo telefono, e per accedere di nuovo serve una connessione.',
+    confirm: 'Esci comunque',
+    stay: 'Non uscire',
+  },
+  otherTab: {
+    title: 'Gerla è aperta in un’altra scheda',
+    message: 'Funziona in una sola scheda alla volta, così nulla va perso o viene fatto due volte.',
+    useHere: 'Usa qui',
+  },
+  insecure: {
+    title: 'Gerla richiede un indirizzo sicuro',
+    message:
+      'In questa pagina il browser non consente né la fotocamera né un lavoro offline sicuro. Apra Gerla al suo indirizzo https, con un browser aggiornato.',
+  },
 };
