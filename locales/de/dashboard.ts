@@ -1,3 +1,22 @@
 import type { dashboard as english } from '../en/dashboard';
 
-export const dashboard: typeof english = {};
+export const dashboard: typeof english = {
+  documents: 'Dokumente',
+  settings: 'Einstellungen',
+  nextPickUp: 'Nächste Abholung',
+  currentPickUp: 'Aktuelle Abholung',
+  scan: 'QR scannen',
+  countToday: '{{count}} {{status}} heute',
+  noSlot: {
+    title: 'Keine Abholung geplant',
+    message: 'Sobald Sie ein Abholfenster öffnen, kann Ihre Kundschaft reservieren.',
+  },
+  toPack: 'Noch {{count}} zu packen',
+  allPacked: 'Alles ist gepackt',
+  toTake: '{{amount}} bei Abholung einzuziehen',
+  pendingLater: '{{count}} ausstehend für spätere Tage',
+  awaitConfirmation: 'Ihre Bestätigung fehlt noch',
+  taken: '{{amount}} bei Abholung eingenommen',
+  leftOver_one: '{{count}} Reservation noch offen',
+  leftOver_other: '{{count}} Reservationen noch offen',
+};

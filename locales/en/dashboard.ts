@@ -1,1 +1,20 @@
-export const dashboard = {};
+export const dashboard = {
+  documents: 'Documents',
+  settings: 'Settings',
+  nextPickUp: 'Next pick-up',
+  currentPickUp: 'Current pick-up',
+  scan: 'Scan QR',
+  countToday: '{{count}} {{status}} today',
+  noSlot: {
+    title: 'No pick-up planned',
+    message: 'Customers can reserve as soon as you open a pick-up slot.',
+  },
+  toPack: '{{count}} still to pack',
+  allPacked: 'Everything is packed',
+  toTake: '{{amount}} to take at pick-up',
+  pendingLater: '{{count}} pending for later days',
+  awaitConfirmation: 'Waiting for you to confirm',
+  taken: '{{amount}} taken at pick-up',
+  leftOver_one: '{{count}} reservation left over',
+  leftOver_other: '{{count}} reservations left over',
+};
