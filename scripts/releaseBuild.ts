@@ -22,6 +22,7 @@ export const serverBundle = {
   packages: 'external',
   platform: 'node',
   target: 'node20',
+  banner: { js: '#!/usr/bin/env node' },
 } satisfies BuildOptions;
 
 async function precompress(file: string) {
