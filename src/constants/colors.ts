@@ -21,7 +21,7 @@ export const lightColors = {
   text: '#0A192F',
   muted: '#55606E',
   divider: '#E3E7EB',
-  outline: '#8793A1',
+  outline: '#84909E',
   brand: '#0B7468',
   onBrand: '#FFFFFF',
   brandTint: '#DDF5EC',
