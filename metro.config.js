@@ -5,6 +5,9 @@ const config = getDefaultConfig(__dirname);
 // Babel writes this setting into the code, and Metro's cache would keep the value of an earlier build.
 config.cacheVersion += process.env.EXPO_PUBLIC_API_URL ?? '';
 
+// The web build brings its own QR decoder.
+config.resolver.assetExts.push('wasm');
+
 // A module is evaluated when it is first used, so start-up pays only for the first screen.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },

@@ -9,8 +9,9 @@ export const dueRappen = (reservations: readonly Pick<Reservation, 'paymentState
     0,
   );
 
+export const isOngoing = (slot: SlotTimes, now: number) =>
+  Date.parse(slot.startsAt) <= now && !hasEnded(slot, now);
+
 /** A slot that runs past midnight stays today's until it ends. */
-export function isTodaysSlot(slot: SlotTimes, now: number): boolean {
-  const ongoing = Date.parse(slot.startsAt) <= now && !hasEnded(slot, now);
-  return ongoing || zurichDay(slot.startsAt) === zurichDay(now);
-}
+export const isTodaysSlot = (slot: SlotTimes, now: number) =>
+  isOngoing(slot, now) || zurichDay(slot.startsAt) === zurichDay(now);

@@ -6,9 +6,11 @@ import { hasEnded } from './slots';
 export const OPEN_STATUSES = ['pending', 'confirmed', 'ready'] as const;
 export const STATUSES = [...OPEN_STATUSES, 'collected', 'cancelled', 'no_show'] as const;
 export type Status = (typeof STATUSES)[number];
+/** A status that a move can lead to. */
+export type Step = Exclude<Status, 'pending'>;
 
 /** Where each status can go, its usual next step first. */
-const MOVES: Record<Status, readonly Status[]> = {
+const MOVES: Record<Status, readonly Step[]> = {
   pending: ['confirmed', 'cancelled'],
   confirmed: ['ready', 'collected', 'cancelled'],
   ready: ['collected', 'no_show'],
@@ -17,17 +19,18 @@ const MOVES: Record<Status, readonly Status[]> = {
   no_show: [],
 };
 
+export const nextStep = (status: Status) => MOVES[status].at(0);
 export const isFinal = (status: Status) => MOVES[status].length === 0;
 
 /** Whether the table has this move at all. `allowedMoves` also minds the time. */
-export const leadsTo = (from: Status, to: Status) => MOVES[from].includes(to);
+export const leadsTo = (from: Status, to: Status) => MOVES[from].some((step) => step === to);
 
 /** The moves open right now, the usual next step first. No-show waits for the slot's end. */
 export function allowedMoves(
   from: Status,
   slot: Pick<PickupSlot, 'endsAt'> | undefined,
   now: number,
-): Status[] {
+): Step[] {
   return MOVES[from].filter((to) => to !== 'no_show' || (slot !== undefined && hasEnded(slot, now)));
 }
 

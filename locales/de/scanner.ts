@@ -1,3 +1,62 @@
 import type { scanner as english } from '../en/scanner';
 
-export const scanner: typeof english = {};
+export const scanner: typeof english = {
+  title: 'QR scannen',
+  close: 'Scanner schliessen',
+  enterCode: 'Code eingeben',
+  backToCamera: 'Zurück zur Kamera',
+  torch: 'Taschenlampe',
+  aim: 'Auf den QR-Code der Kundschaft richten',
+  progress_one: '{{count}} von {{expected}} abgeholt',
+  progress_other: '{{count}} von {{expected}} abgeholt',
+  result: 'Ergebnis',
+  verdict: {
+    valid: 'Gültig',
+    not_confirmed: 'Noch nicht bestätigt',
+    already_collected: 'Bereits abgeholt',
+    cancelled: 'Storniert',
+    no_show: 'Nicht abgeholt',
+    wrong_seller: 'Anderer Betrieb',
+    unknown_code: 'Unbekannter Code',
+    checking: 'Wird geprüft …',
+    uncheckable: 'Offline nicht prüfbar',
+  },
+  advice: {
+    wrong_seller: 'Diese Reservation gehört zu einem anderen Betrieb. Zu welchem, steht in der Bestätigung.',
+    unknown_code:
+      'Dieser Code gehört zu keiner Reservation. Fragen Sie nach der Bestätigung oder suchen Sie nach dem Namen.',
+    uncheckable:
+      'Dieser Code ist nicht auf diesem Handy. Vielleicht ist die Reservation neu. Er wird geprüft, sobald Sie Verbindung haben.',
+  },
+  check: {
+    asking: 'Wird online geprüft …',
+    answered: 'Online geprüft',
+    unanswered: 'Nicht online geprüft',
+  },
+  items_one: '{{count}} Artikel',
+  items_other: '{{count}} Artikel',
+  scanNext: 'Weiter scannen',
+  next: 'Als Nächstes',
+  anotherCode: 'ein weiterer Code',
+  handedOver: 'An {{name}} übergeben',
+  didNotHold: 'Die Übergabe an {{name}} wurde abgelehnt',
+  toTake: '{{amount}} zu kassieren',
+  entry: {
+    title: 'Reservation finden',
+    hint: 'Der 8-stellige Code oder ein Name von heute.',
+    submit: 'Code prüfen',
+    several: 'Es gibt mehrere Treffer. Wählen Sie unten einen aus.',
+    noCode: 'Kein Name von heute passt, und ein Code hat 8 Zeichen.',
+    more: '{{more}} weitere: Tippen Sie weiter',
+  },
+  camera: {
+    denied: 'Gerla darf die Kamera nicht nutzen',
+    failed: 'Die Kamera startet nicht',
+    allowInSettings:
+      'Die Kamera liest die QR-Codes Ihrer Kundschaft. Erlauben Sie sie in den Einstellungen oder tippen Sie den Code ein.',
+    allowInBrowser:
+      'Die Kamera liest die QR-Codes Ihrer Kundschaft. Erlauben Sie sie in den Website-Einstellungen neben der Adresszeile oder tippen Sie den Code ein.',
+    maybeInUse: 'Vielleicht nutzt sie eine andere App. Versuchen Sie es erneut oder tippen Sie den Code ein.',
+    openSettings: 'Einstellungen öffnen',
+  },
+};

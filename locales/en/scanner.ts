@@ -1,1 +1,60 @@
-export const scanner = {};
+export const scanner = {
+  title: 'Scan QR',
+  close: 'Close the scanner',
+  enterCode: 'Enter code',
+  backToCamera: 'Back to the camera',
+  torch: 'Torch',
+  aim: 'Point at the customer’s QR code',
+  progress_one: '{{count}} of {{expected}} collected',
+  progress_other: '{{count}} of {{expected}} collected',
+  result: 'Scan result',
+  verdict: {
+    valid: 'Valid',
+    not_confirmed: 'Not confirmed yet',
+    already_collected: 'Already collected',
+    cancelled: 'Cancelled',
+    no_show: 'No-show',
+    wrong_seller: 'Wrong seller',
+    unknown_code: 'Unknown code',
+    checking: 'Checking…',
+    uncheckable: 'Cannot be checked offline',
+  },
+  advice: {
+    wrong_seller: 'This reservation is with another shop. The customer’s confirmation says which.',
+    unknown_code:
+      'This code belongs to no reservation. Ask for the confirmation, or find the customer by name.',
+    uncheckable:
+      'This code is not on this phone. It may be a new reservation, and is checked as soon as you have a connection.',
+  },
+  check: {
+    asking: 'Checking online…',
+    answered: 'Checked online',
+    unanswered: 'Not checked online',
+  },
+  items_one: '{{count}} item',
+  items_other: '{{count}} items',
+  scanNext: 'Scan next',
+  next: 'Next in line',
+  anotherCode: 'another code',
+  handedOver: 'Handed over to {{name}}',
+  didNotHold: 'The hand-over to {{name}} was refused',
+  toTake: '{{amount}} to take',
+  entry: {
+    title: 'Find a reservation',
+    hint: 'The 8-character code, or the name of one of today’s customers.',
+    submit: 'Check code',
+    several: 'Several customers match. Choose one below.',
+    noCode: 'None of today’s customers matches, and a code has 8 characters.',
+    more: '{{more}} more: keep typing',
+  },
+  camera: {
+    denied: 'Gerla may not use the camera',
+    failed: 'The camera did not start',
+    allowInSettings:
+      'It needs the camera to read your customers’ QR codes. Allow it in the settings, or type the code.',
+    allowInBrowser:
+      'It needs the camera to read your customers’ QR codes. Allow it in the site settings beside your browser’s address bar, or type the code.',
+    maybeInUse: 'Another app may be using it. Try again, or type the code.',
+    openSettings: 'Open settings',
+  },
+};

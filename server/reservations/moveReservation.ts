@@ -30,7 +30,7 @@ export async function moveReservation(
   const { db, revision, now } = write;
   const record = await requireReservation(write, id);
   const slot = await requireSlot(write, record.slotId);
-  if (!allowedMoves(record.status, slot, now).includes(to)) {
+  if (!allowedMoves(record.status, slot, now).some((step) => step === to)) {
     throw new Refusal(
       'invalid_transition',
       `This reservation is ${record.status} and cannot become ${to} now.`,

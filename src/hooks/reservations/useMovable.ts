@@ -1,13 +1,12 @@
 import { useClock } from '@/hooks/useClock';
 import { useShopView } from '@/hooks/useShop';
 import type { Reservation } from '@domain/schemas/reservation';
-import { allowedMoves, leadsTo, type Status } from '@domain/statusTable';
+import { allowedMoves, leadsTo, type Step } from '@domain/statusTable';
 
 /** Splits reservations, as they stand now, into those that can take a step and those that cannot. */
-export function useMovable(chosen: readonly Reservation[], to: Status) {
-  const current = useShopView((view) => view.current);
-  const slots = useShopView((view) => view.slots);
-  const reservations = chosen.map(current);
+export function useMovable(chosen: readonly Reservation[], to: Step) {
+  const { reservations: cached, slots, current } = useShopView((view) => view);
+  const reservations = chosen.map((copy) => cached.get(copy.id) ?? current(copy));
 
   const allowed = useClock((now) =>
     reservations.map(({ status, slotId }) => {

@@ -2,8 +2,9 @@ import { useState } from 'react';
 
 import { oncePerTap } from '@/stores/tapGuard';
 import type { Reservation } from '@domain/schemas/reservation';
+import type { Step } from '@domain/statusTable';
 
-import { useTakeStep, type Step } from './useTakeStep';
+import { useTakeStep } from './useTakeStep';
 
 export interface MoveQuestion {
   reservations: readonly Reservation[];

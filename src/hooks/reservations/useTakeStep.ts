@@ -6,9 +6,7 @@ import { haptics } from '@/services/haptics';
 import { dismissToast, showToast } from '@/stores/toasts';
 import type { MoveOptions } from '@/sync/sellerActions';
 import type { Reservation } from '@domain/schemas/reservation';
-import type { Status } from '@domain/statusTable';
-
-export type Step = Exclude<Status, 'pending'>;
+import type { Step } from '@domain/statusTable';
 
 /** Queues a step and tells the seller how it went. Resolves to whether anything moved. */
 export function useTakeStep() {

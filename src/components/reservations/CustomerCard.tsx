@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@/components/ui/Avatar';
+import { Group } from '@/components/ui/Group';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Row';
+import { useFormat } from '@/hooks/useFormat';
+import { useSlot } from '@/hooks/useRecord';
+import { formatPhone } from '@domain/phone';
+import type { Reservation } from '@domain/schemas/reservation';
+
+import { CallButton } from './CallButton';
+
+/** Who comes, and when and where. */
+export function CustomerCard({ reservation }: { reservation: Reservation }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { customerName, customerPhone, slotId } = reservation;
+  const slot = useSlot(slotId).record;
+  return (
+    <Group>
+      <Row
+        left={<Avatar name={customerName} />}
+        title={customerName}
+        subtitle={formatPhone(customerPhone) || t('reservations.noPhone')}
+        control={<CallButton iconOnly customer={reservation} />}
+      />
+      <Row
+        left={<Icon icon={CalendarClock} />}
+        title={slot ? format.slot(slot) : t('reservations.slot')}
+        subtitle={slot?.locationLabel}
+        onPress={() => router.navigate(`/slots/${slotId}`)}
+      />
+    </Group>
+  );
+}

@@ -1,0 +1,2 @@
+/** No page can open a browser's settings. */
+export const openSystemSettings = null;
