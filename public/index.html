@@ -9,6 +9,7 @@
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#f8f9fa" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#020c1b" media="(prefers-color-scheme: dark)" />
+    <link rel="manifest" href="/manifest.json" />
     <link rel="apple-touch-icon" href="/icons/maskable-512.png" />
     <title>%WEB_TITLE%</title>
     <style>

@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import { filesUnder } from './files';
 import { expo, ROOT, type Environment } from './run';
+import { addServiceWorker } from './serviceWorker';
 
 export const DEMO_WEB = path.join(ROOT, '.cache/demo-web');
 
@@ -29,6 +30,7 @@ const INPUTS = [
 /** Both the demo's and the release's web app are made here. */
 export async function exportWeb(folder: string, settings: Environment = {}) {
   await expo(['export', '--platform', 'web', '--output-dir', folder], settings);
+  await addServiceWorker(folder);
 }
 
 function fingerprint(settings: Environment) {

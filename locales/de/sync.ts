@@ -37,12 +37,8 @@ export const sync: typeof english = {
     settings: 'Geändert',
   },
   notices: {
-    title: 'Hinweise',
     dismiss: 'Verstanden',
-    call: 'Anrufen',
-    callCustomer: '{{name}} anrufen',
-    showAll: 'Alle {{count}} anzeigen',
-    value: 'Warenwert',
+    showMore: 'Weitere anzeigen ({{count}})',
     kind: { goodsOut: 'Ware wurde herausgegeben', overruled: 'Nicht übernommen', repeat: 'Bereits erledigt' },
     did: {
       confirmed_one: 'Sie haben diese Reservation bestätigt.',
@@ -66,9 +62,9 @@ export const sync: typeof english = {
       settings: 'Sie haben Ihre Einstellungen geändert.',
     },
     cause: {
-      repeat_one: 'Diese Reservation wurde schon auf einem anderen Handy bearbeitet. Sie müssen nichts tun.',
+      repeat_one: 'Diese Reservation wurde schon von jemand anderem bearbeitet. Sie müssen nichts tun.',
       repeat_other:
-        'Diese {{count}} Reservationen wurden schon auf einem anderen Handy bearbeitet. Sie müssen nichts tun.',
+        'Diese {{count}} Reservationen wurden schon von jemand anderem bearbeitet. Sie müssen nichts tun.',
       customerCancelled_one: 'Die Kundschaft hatte sie storniert, deshalb bleibt sie storniert.',
       customerCancelled_other: 'Die Kundschaft hatte sie storniert, deshalb bleiben sie storniert.',
       cancelled_one: 'Auf einem anderen Handy war sie storniert worden, deshalb bleibt sie storniert.',
@@ -109,6 +105,7 @@ export const sync: typeof english = {
     confirm: 'Trotzdem abmelden',
     stay: 'Angemeldet bleiben',
   },
+  paused: 'Pausiert',
   otherTab: {
     title: 'Gerla ist in einem anderen Tab geöffnet',
     message: 'Die App läuft immer nur in einem Tab, damit nichts verloren geht oder doppelt geschieht.',

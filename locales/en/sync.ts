@@ -33,12 +33,8 @@ export const sync = {
     settings: 'Changed',
   },
   notices: {
-    title: 'Notices',
     dismiss: 'Got it',
-    call: 'Call',
-    callCustomer: 'Call {{name}}',
-    showAll: 'Show all {{count}}',
-    value: 'Value of the goods',
+    showMore: 'Show more ({{count}})',
     kind: { goodsOut: 'Goods went out', overruled: 'This did not go through', repeat: 'Already done' },
     did: {
       confirmed_one: 'You confirmed this reservation.',
@@ -62,9 +58,9 @@ export const sync = {
       settings: 'You changed your settings.',
     },
     cause: {
-      repeat_one: 'Another phone had already taken care of this reservation. There is nothing to do.',
+      repeat_one: 'Someone else had already taken care of this reservation. There is nothing to do.',
       repeat_other:
-        'Another phone had already taken care of these {{count}} reservations. There is nothing to do.',
+        'Someone else had already taken care of these {{count}} reservations. There is nothing to do.',
       customerCancelled_one: 'The customer had cancelled it, so it stays cancelled.',
       customerCancelled_other: 'The customers had cancelled them, so they stay cancelled.',
       cancelled_one: 'It had been cancelled from another phone, so it stays cancelled.',
@@ -102,6 +98,7 @@ export const sync = {
     confirm: 'Sign out anyway',
     stay: 'Stay signed in',
   },
+  paused: 'Paused',
   otherTab: {
     title: 'Gerla is open in another tab',
     message: 'It works in one tab at a time, so that nothing is lost or done twice.',

@@ -35,12 +35,8 @@ export const sync: typeof english = {
     settings: 'Modifiés',
   },
   notices: {
-    title: 'Avis',
     dismiss: 'Compris',
-    call: 'Appeler',
-    callCustomer: 'Appeler {{name}}',
-    showAll: 'Afficher les {{count}}',
-    value: 'Valeur de la marchandise',
+    showMore: 'Afficher la suite ({{count}})',
     kind: { goodsOut: 'La marchandise est partie', overruled: 'Cela n’a pas abouti', repeat: 'Déjà fait' },
     did: {
       confirmed_one: 'Vous avez confirmé cette réservation.',
@@ -64,10 +60,9 @@ export const sync: typeof english = {
       settings: 'Vous avez modifié vos réglages.',
     },
     cause: {
-      repeat_one:
-        'Cette réservation avait déjà été traitée sur un autre téléphone. Vous n’avez rien à faire.',
+      repeat_one: 'Cette réservation avait déjà été traitée par quelqu’un d’autre. Vous n’avez rien à faire.',
       repeat_other:
-        'Ces {{count}} réservations avaient déjà été traitées sur un autre téléphone. Vous n’avez rien à faire.',
+        'Ces {{count}} réservations avaient déjà été traitées par quelqu’un d’autre. Vous n’avez rien à faire.',
       customerCancelled_one: 'Le client l’avait annulée, elle reste donc annulée.',
       customerCancelled_other: 'Les clients les avaient annulées, elles restent donc annulées.',
       cancelled_one: 'Elle avait été annulée sur un autre téléphone et reste donc annulée.',
@@ -106,6 +101,7 @@ export const sync: typeof english = {
     confirm: 'Se déconnecter quand même',
     stay: 'Garder ma session',
   },
+  paused: 'En pause',
   otherTab: {
     title: 'Gerla est ouvert dans un autre onglet',
     message: 'L’app fonctionne dans un seul onglet à la fois, pour que rien ne soit perdu ni fait deux fois.',

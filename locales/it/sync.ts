@@ -35,12 +35,8 @@ export const sync: typeof english = {
     settings: 'Modificate',
   },
   notices: {
-    title: 'Avvisi',
     dismiss: 'Ho capito',
-    call: 'Chiama',
-    callCustomer: 'Chiama {{name}}',
-    showAll: 'Mostra tutte ({{count}})',
-    value: 'Valore della merce',
+    showMore: 'Mostra altre ({{count}})',
     kind: { goodsOut: 'La merce è uscita', overruled: 'Non è andato a buon fine', repeat: 'Già fatto' },
     did: {
       confirmed_one: 'Ha confermato questa prenotazione.',
@@ -64,9 +60,9 @@ export const sync: typeof english = {
       settings: 'Ha modificato le Sue impostazioni.',
     },
     cause: {
-      repeat_one: 'Questa prenotazione era già stata gestita su un altro telefono. Non deve fare nulla.',
+      repeat_one: 'Questa prenotazione era già stata gestita da qualcun altro. Non deve fare nulla.',
       repeat_other:
-        'Queste {{count}} prenotazioni erano già state gestite su un altro telefono. Non deve fare nulla.',
+        'Queste {{count}} prenotazioni erano già state gestite da qualcun altro. Non deve fare nulla.',
       customerCancelled_one: 'Il cliente l’aveva annullata, quindi resta annullata.',
       customerCancelled_other: 'I clienti le avevano annullate, quindi restano annullate.',
       cancelled_one: 'Era stata annullata su un altro telefono, quindi resta annullata.',
@@ -105,6 +101,7 @@ export const sync: typeof english = {
     confirm: 'Esci comunque',
     stay: 'Non uscire',
   },
+  paused: 'In pausa',
   otherTab: {
     title: 'Gerla è aperta in un’altra scheda',
     message: 'Funziona in una sola scheda alla volta, così nulla va perso o viene fatto due volte.',

@@ -3,7 +3,8 @@ import { useEffect, useState } from 'react';
 
 import { applyLanguage } from '@/i18n/language';
 import { loadFonts } from '@/services/fonts';
-import { account } from '@/stores/account';
+import { keepAppOffline } from '@/services/offlineApp';
+import { workingTab } from '@/stores/account';
 import { usePreferences } from '@/stores/preferences';
 
 /** Loads the fonts, the language and the sign-in, and says when the first screen can be drawn. */
@@ -13,10 +14,13 @@ export function useStartUp() {
 
   useEffect(() => {
     // Without ours, the system's font and the device's language still make a working app.
-    void Promise.allSettled([loadFonts(), usePreferences.persist.rehydrate(), account.open()]).then(() => {
-      applyLanguage();
-      setReady(true);
-    });
+    void Promise.allSettled([loadFonts(), usePreferences.persist.rehydrate(), workingTab.claim()]).then(
+      () => {
+        applyLanguage();
+        setReady(true);
+        keepAppOffline(() => workingTab.store.getState() === 'working');
+      },
+    );
   }, []);
 
   // Android keeps the app running when the device's language changes.

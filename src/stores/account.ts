@@ -6,6 +6,7 @@ import { API_URL } from '@/services/backend/address';
 import { createHttpTransport } from '@/services/backend/httpTransport';
 import { photoFilesOf } from '@/services/photos/photoFiles';
 import { secrets } from '@/services/secrets';
+import { createWorkingTab } from '@/services/workingTab';
 import { createAccount } from '@/sync/account';
 import { systemClock } from '@/sync/device';
 
@@ -20,4 +21,7 @@ export const account = createAccount(
   secrets,
 );
 
+export const workingTab = createWorkingTab(account);
+
+export const useTabState = () => useStore(workingTab.store);
 export const useAccount = () => useStore(account.store);

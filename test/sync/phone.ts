@@ -5,6 +5,7 @@ import type { Shop } from '@/sync/shop';
 
 import { createMemoryDisk } from './memoryDisk';
 import type { World } from './world';
+import { memoryPhotoFiles } from '../offers/memoryPhotoFiles';
 
 const never = () => new Promise(() => {});
 
@@ -15,6 +16,7 @@ export const failing = async () => Promise.reject(new Error('Out of order'));
 /** The real sync code on a phone whose network, storage, clock and battery are in a test's hands. */
 export function createPhone(world: World) {
   const disk = createMemoryDisk();
+  const photoFilesOf = memoryPhotoFiles();
   let power = { on: false };
 
   function boot() {
@@ -51,7 +53,7 @@ export function createPhone(world: World) {
       after: (ms, run) => world.clock.after(ms, () => life.on && run()),
     };
 
-    const account = createAccount({ storage, transport, clock, newId: randomUUID }, secrets);
+    const account = createAccount({ storage, transport, clock, newId: randomUUID, photoFilesOf }, secrets);
     account.store.subscribe((state) => {
       phone.onAccount(state);
       state.shop?.setInView(true);

@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { OfflineBanner } from '@/components/sync/OfflineBanner';
+import { ScreenBannerContext } from '@/components/ui/Screen';
+import { useNoticeToasts } from '@/hooks/sync/useNoticeToasts';
 import { useKeepCurrent } from '@/hooks/useKeepCurrent';
 import { ShopContext } from '@/hooks/useShop';
 import type { Shop } from '@/sync/shop';
@@ -7,5 +10,10 @@ import type { Shop } from '@/sync/shop';
 /** What surrounds every screen of a signed-in seller. */
 export function OpenShop({ shop, children }: { shop: Shop; children: ReactNode }) {
   useKeepCurrent(shop);
-  return <ShopContext value={shop}>{children}</ShopContext>;
+  useNoticeToasts(shop);
+  return (
+    <ShopContext value={shop}>
+      <ScreenBannerContext value={<OfflineBanner />}>{children}</ScreenBannerContext>
+    </ShopContext>
+  );
 }

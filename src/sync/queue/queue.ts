@@ -16,7 +16,7 @@ import {
 } from './pendingAction';
 
 export const UNDO_MS = 5000;
-const FOLDER = 'queue/';
+export const QUEUE_FOLDER = 'queue/';
 
 interface QueueState {
   actions: readonly PendingAction[];
@@ -35,7 +35,7 @@ interface Options extends Pick<Device, 'clock' | 'newId'> {
   makeRoom(): Promise<void>;
 }
 
-const nameOf = (action: PendingAction) => FOLDER + action.id;
+const nameOf = (action: PendingAction) => QUEUE_FOLDER + action.id;
 const unsettled = (actions: readonly PendingAction[]) =>
   actions.filter((action) => !(isRefused(action) && action.answer.settled));
 const isOpenNotice = (action: PendingAction) =>
@@ -46,7 +46,7 @@ const isOpenNotice = (action: PendingAction) =>
  * It exists only once loaded, and all its changes take turns in one lane.
  */
 export async function openQueue({ shelf, clock, newId, now, signal, makeRoom }: Options) {
-  const loaded = await shelf.read(await shelf.names(FOLDER), decodeAction);
+  const loaded = await shelf.read(await shelf.names(QUEUE_FOLDER), decodeAction);
   loaded.sort((one, other) => one.position - other.position);
 
   const store = createStore<QueueState>(() => ({ actions: loaded, onTop: unsettled(loaded), held: [] }));

@@ -1,0 +1,19 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { useRefreshing } from '@/hooks/useRefreshing';
+import { useShop } from '@/hooks/useShop';
+import { showToast } from '@/stores/toasts';
+
+export function TryNowButton() {
+  const { t } = useTranslation();
+  const shop = useShop();
+  const { refreshing, refresh } = useRefreshing(async () => {
+    await shop.tryNow();
+    const { offline, waiting, refused } = shop.status.getState();
+    if (offline) showToast({ text: t('sync.stillOffline'), tone: 'info' });
+    else if (waiting.length + refused.length === 0) showToast({ text: t('sync.state.current') });
+  });
+  return <Button label={t('sync.tryNow')} icon={RefreshCw} busy={refreshing} onPress={refresh} />;
+}
