@@ -6,6 +6,9 @@ export const ROOT = path.resolve(__dirname, '..');
 
 export type Environment = Record<string, string | undefined>;
 
+const PARENT = process.ppid;
+const PARENT_CHECK_MS = 200;
+
 /** Expo's CLI then asks no server anything. */
 const EXPO_ON_ITS_OWN = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
@@ -30,9 +33,14 @@ export const jest = tool('jest/bin/jest');
 export const playwright = tool('@playwright/test/cli');
 export const npm = tool(process.env.npm_execpath ?? 'npm');
 
-/** Keeps listening, since npm passes on a Ctrl+C that the terminal has already delivered. */
-export const stopSignal = () =>
-  new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+/** Waits for Ctrl+C, a SIGTERM, or the end of the shell that npm put in between, which passes no signal on. */
+export function stopSignal() {
+  return new Promise<unknown>((resolve) => {
+    // Not `once`: npm repeats a Ctrl+C that the terminal has already delivered.
+    process.on('SIGINT', resolve).on('SIGTERM', resolve);
+    setInterval(() => process.ppid !== PARENT && resolve('orphaned'), PARENT_CHECK_MS).unref();
+  });
+}
 
 /** A script's entry point: a failure ends the process with its message. */
 export function script(main: () => Promise<unknown>) {
