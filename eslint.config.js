@@ -10,7 +10,7 @@ const APP_LAYERS = [
   ['app'],
   ['src/components'],
   ['src/hooks'],
-  ['src/stores', 'src/sync', 'src/i18n'],
+  ['src/stores', 'src/sync', 'src/i18n', 'src/reports'],
   ['src/services'],
   ['src/constants', 'locales'],
   ['domain'],

@@ -1,3 +1,4 @@
+import type { Language } from './languages';
 import { fromThousandths, toThousandths } from './quantity';
 import type { Reservation, ReservationItem } from './schemas/reservation';
 
@@ -16,7 +17,10 @@ const plus = (one: number, other: number) => fromThousandths(toThousandths(one) 
  * How much of each offer is still to prepare. An offer that was reserved under two names or
  * units gets a total for each, because the customers may expect different things.
  */
-export function packingTotals(reservations: readonly Pick<Reservation, 'status' | 'items'>[]): PackingTotal[] {
+export function packingTotals(
+  reservations: readonly Pick<Reservation, 'status' | 'items'>[],
+  language: Language,
+): PackingTotal[] {
   const totals = new Map<string, PackingTotal>();
   for (const { status, items } of reservations.filter(needsPacking)) {
     for (const { offerId, nameSnapshot, unit, quantity } of items) {
@@ -27,5 +31,7 @@ export function packingTotals(reservations: readonly Pick<Reservation, 'status' 
       totals.set(key, total);
     }
   }
-  return [...totals.values()];
+  return [...totals.values()].sort((one, other) =>
+    one.nameSnapshot.localeCompare(other.nameSnapshot, language),
+  );
 }

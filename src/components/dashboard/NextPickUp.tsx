@@ -11,17 +11,11 @@ import { Text } from '@/components/ui/Text';
 import { useClock, useToday } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { createStyles } from '@/hooks/useTheme';
-import type { Reservation } from '@domain/schemas/reservation';
-import type { PickupSlot } from '@domain/schemas/slot';
+import type { PickUp } from '@domain/pickUp';
 import { hasStarted } from '@domain/slots';
 import { zurichDay } from '@domain/zurichTime';
 
-interface NextPickUpProps {
-  slot: PickupSlot;
-  reservations: readonly Reservation[];
-}
-
-export function NextPickUp({ slot, reservations }: NextPickUpProps) {
+export function NextPickUp({ slot, reservations }: PickUp) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();

@@ -10,15 +10,9 @@ import { Text } from '@/components/ui/Text';
 import { useClock } from '@/hooks/useClock';
 import { useFormat } from '@/hooks/useFormat';
 import { createStyles } from '@/hooks/useTheme';
-import type { Reservation } from '@domain/schemas/reservation';
-import type { PickupSlot } from '@domain/schemas/slot';
+import type { PickUp } from '@domain/pickUp';
 import { hasStarted } from '@domain/slots';
 import { handOverProgress } from '@domain/tally';
-
-interface SlotFactsProps {
-  slot: PickupSlot;
-  reservations: readonly Reservation[];
-}
 
 export function Fact({ icon, text }: { icon: LucideIcon; text: string }) {
   const styles = useStyles();
@@ -33,7 +27,7 @@ export function Fact({ icon, text }: { icon: LucideIcon; text: string }) {
 }
 
 /** The lower half of a hero card: when and where, then the places booked or, once under way, the hand-overs. */
-export function SlotFacts({ slot, reservations }: SlotFactsProps) {
+export function SlotFacts({ slot, reservations }: PickUp) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();

@@ -1,10 +1,9 @@
+import { useSlotsByPeriod } from '@/hooks/slots/useSlotsByPeriod';
 import { useClock, useToday } from '@/hooks/useClock';
 import { useShopView } from '@/hooks/useShop';
 import { reservationsBySlot, slotsByStart } from '@/sync/lookups';
+import { nextPickUp, stillOpen } from '@domain/pickUp';
 import type { PickupSlot } from '@domain/schemas/slot';
-import { nextPickUp } from '@domain/slotPlan';
-import { hasEnded } from '@domain/slots';
-import { isFinal } from '@domain/statusTable';
 import { countByStatus } from '@domain/tally';
 import { zurichDay } from '@domain/zurichTime';
 
@@ -16,7 +15,7 @@ export function useDashboard() {
   const bySlot = useShopView((view) => reservationsBySlot(view.reservations));
   const today = useToday();
   const next = useClock((now) => nextPickUp(slots, now));
-  const ended = useClock((now) => slots.filter((slot) => hasEnded(slot, now)));
+  const { past } = useSlotsByPeriod();
 
   const reservationsIn = (slot: PickupSlot) => bySlot.get(slot.id) ?? [];
   const withReservations = (slot: PickupSlot) => ({ slot, reservations: reservationsIn(slot) });
@@ -27,13 +26,12 @@ export function useDashboard() {
     next: next && withReservations(next),
     counts: countsIn(slots.filter((slot) => zurichDay(slot.startsAt) === today)),
     pendingLater: countsIn(slots.filter((slot) => zurichDay(slot.startsAt) > today)).pending,
-    endedToday: ended
+    endedToday: past
       .filter((slot) => slot.booked > 0 && zurichDay(slot.endsAt) === today)
       .map(withReservations),
     /** Slots that are over while some of their reservations are not. */
-    leftOver: ended
-      .map((slot) => ({ slot, count: reservationsIn(slot).filter(({ status }) => !isFinal(status)).length }))
-      .filter(({ count }) => count > 0)
-      .reverse(),
+    leftOver: past
+      .map((slot) => ({ slot, count: stillOpen(reservationsIn(slot)).length }))
+      .filter(({ count }) => count > 0),
   };
 }

@@ -1,0 +1,5 @@
+import { SlotEditor } from '@/components/slots/SlotEditor';
+
+export default function NewSlotScreen() {
+  return <SlotEditor />;
+}
