@@ -29,7 +29,7 @@ const tool =
     run(process.execPath, [require.resolve(entry), ...args], { ...settings, ...env });
 
 export const expo = tool('expo/bin/cli', EXPO_ON_ITS_OWN);
-export const jest = tool('jest/bin/jest');
+export const runJest = tool('jest/bin/jest');
 export const playwright = tool('@playwright/test/cli');
 export const npm = tool(process.env.npm_execpath ?? 'npm');
 

@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { JSONReport } from '@playwright/test/reporter';
 
 import { provideBrowser } from './provideBrowser';
-import { jest, npm, playwright, ROOT, script } from './run';
+import { npm, playwright, ROOT, runJest, script } from './run';
 
 const REPORTS = path.join(ROOT, '.cache/reports');
 const JEST_REPORT = path.join(REPORTS, 'jest.json');
@@ -25,7 +25,7 @@ script(async () => {
 
   await rm(REPORTS, { recursive: true, force: true });
   await mkdir(REPORTS, { recursive: true });
-  await jest(['--maxWorkers=100%', '--json', `--outputFile=${JEST_REPORT}`]).catch(noteFailure);
+  await runJest(['--maxWorkers=100%', '--json', `--outputFile=${JEST_REPORT}`]).catch(noteFailure);
   await playwright(['test', '--reporter=list,json'], {
     PLAYWRIGHT_JSON_OUTPUT_FILE: PLAYWRIGHT_REPORT,
   }).catch(noteFailure);

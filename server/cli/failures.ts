@@ -6,11 +6,11 @@ import type { z } from 'zod';
 export const describeFailure = (error: unknown): string =>
   get(error, 'message') || get(error, 'code') || String(error);
 
-/** Says which setting or argument a failure comes from. */
+/** Says in one line which setting or argument a failure comes from. */
 export const blame =
   (culprit: string) =>
   (error: unknown): never => {
-    throw new Error(`${culprit}: ${describeFailure(error)}`);
+    throw new Error(`${culprit}: ${describeFailure(error).split('\n', 1)}`);
   };
 
 /** Checks a command's input by the schema of its operator route, and names what is wrong as it was typed. */

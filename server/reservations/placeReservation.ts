@@ -21,7 +21,7 @@ import { changeBooked, requireSlot } from '../slots/slots';
 /** Some ligatures unfold to 18 letters, and PostgreSQL indexes at most 2,700 bytes a row. */
 const SEARCH_KEY_LENGTH = 600;
 
-export const drawCode = () =>
+const drawCode = () =>
   Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
 
 async function takeGoods(write: Write, wanted: NewReservation['items']): Promise<ReservationItem[]> {
