@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { z } from 'zod';
 
+import { isPdf } from '@domain/documents';
 import { LIMITS } from '@domain/limits';
 import { documentSchema, type SellerDocument } from '@domain/schemas/document';
 import { toIso } from '@domain/zurichTime';
@@ -10,9 +11,6 @@ import { signerOf, toDocument } from './documents';
 import { writeForSeller, type Writer } from '../db/write';
 import { fileSchema } from '../http/describe';
 import { fileTooLarge, invalidField } from '../refusal';
-
-/** Readers accept a PDF whose header comes within this many bytes. */
-const PDF_HEADER_WITHIN = 1024;
 
 /** Forms and command lines carry the amount as text. */
 export const newDocumentSchema = documentSchema
@@ -37,8 +35,7 @@ export async function addDocument(
 ): Promise<SellerDocument> {
   if (file.size > LIMITS.documentBytes) throw fileTooLarge(LIMITS.documentBytes);
   const pdf = Buffer.from(await file.arrayBuffer());
-  if (!pdf.subarray(0, PDF_HEADER_WITHIN).includes('%PDF-'))
-    throw invalidField('file', 'invalid', 'The file is not a PDF.');
+  if (!isPdf(pdf)) throw invalidField('file', 'invalid', 'The file is not a PDF.');
 
   return writeForSeller(writer, sellerId, async (write) => {
     const { db, revision, now } = write;

@@ -7,12 +7,14 @@ const MARGIN = 42;
 /** In points. The default is US Letter. Only iOS reads `margins`; Android takes the page's own. */
 const A4 = { width: 595, height: 842, margins: { top: MARGIN, right: MARGIN, bottom: MARGIN, left: MARGIN } };
 
+/** Throws the error on, unless it is how iOS reports that the print dialog was closed. */
+export function unlessDialogClosed(error: { code?: string }) {
+  if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+}
+
 /** Opens the print dialog for an HTML page. */
 export async function printPage(html: string) {
-  await printAsync({ html, ...A4 }).catch((error: { code?: string }) => {
-    // This is how iOS reports that the dialog was closed.
-    if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
-  });
+  await printAsync({ html, ...A4 }).catch(unlessDialogClosed);
 }
 
 /** Shares an HTML page as a PDF. `name` has no extension. */

@@ -8,11 +8,18 @@ export interface SharedFile {
   content: string | Uint8Array<ArrayBuffer>;
 }
 
+const sharedFolder = () => new Directory(Paths.cache, 'shared');
+
+export async function removeSharedFile() {
+  const folder = sharedFolder();
+  if (folder.exists) folder.delete();
+}
+
 /** Opens the share sheet. Closing it without sharing is no failure. */
 export async function shareFile({ name, mimeType, content }: SharedFile) {
   // The receiving app may read a file long after the sheet has closed, so it stays until the next one.
-  const folder = new Directory(Paths.cache, 'shared');
-  if (folder.exists) folder.delete();
+  await removeSharedFile();
+  const folder = sharedFolder();
   folder.create();
 
   const file = new File(folder, name);

@@ -21,3 +21,6 @@ export async function shareFile({ name, mimeType, content }: SharedFile) {
     if (error.name !== 'AbortError') download(file);
   });
 }
+
+/** The page keeps no copy of what it shared. */
+export async function removeSharedFile() {}

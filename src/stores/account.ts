@@ -4,11 +4,16 @@ import { useStore } from 'zustand';
 
 import { API_URL } from '@/services/backend/address';
 import { createHttpTransport } from '@/services/backend/httpTransport';
+import { documentFiles } from '@/services/documents/documentFiles';
 import { photoFilesOf } from '@/services/photos/photoFiles';
 import { secrets } from '@/services/secrets';
 import { createWorkingTab } from '@/services/workingTab';
+
+import { removeSharedFile } from '@/services/shareFile';
 import { createAccount } from '@/sync/account';
 import { systemClock } from '@/sync/device';
+
+import { keepReminders } from './push';
 
 export const account = createAccount(
   {
@@ -24,4 +29,11 @@ export const account = createAccount(
 export const workingTab = createWorkingTab(account);
 
 export const useTabState = () => useStore(workingTab.store);
+
+// Files and reminders end with the sign-in. A start without one makes sure, in case the app was ended halfway.
+account.store.subscribe(({ phase }) => {
+  if (phase !== 'signed_out') return;
+  void Promise.allSettled([documentFiles.removeAll(), removeSharedFile(), keepReminders?.([])]);
+});
+
 export const useAccount = () => useStore(account.store);

@@ -7,14 +7,22 @@ import type { Language } from '@domain/languages';
 interface Preferences {
   /** `null` follows the device. */
   language: Language | null;
+  /** By seller: the language that this phone last reported to the backend. */
+  reportedLanguages: Record<string, Language>;
 }
 
 /** Choices that belong to this phone, whoever is signed in. Start-up loads them before the first screen. */
 export const usePreferences = create<Preferences>()(
-  persist((): Preferences => ({ language: null }), {
+  persist((): Preferences => ({ language: null, reportedLanguages: {} }), {
     name: 'gerla.preferences',
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,
   }),
 );
+
+export function noteReportedLanguage(sellerId: string, language: Language) {
+  usePreferences.setState(({ reportedLanguages }) => ({
+    reportedLanguages: { ...reportedLanguages, [sellerId]: language },
+  }));
+}

@@ -104,6 +104,8 @@ export async function openShop(device: Device, signIn: SignIn, events: SignInEve
     now,
     newId,
     close,
+    /** Aborted when the shop closes. */
+    signal,
     refresh,
     drafts,
     uploads,

@@ -7,6 +7,8 @@ import { useKeepCurrent } from '@/hooks/useKeepCurrent';
 import { ShopContext } from '@/hooks/useShop';
 import type { Shop } from '@/sync/shop';
 
+import { Notifications } from './Notifications';
+
 /** What surrounds every screen of a signed-in seller. */
 export function OpenShop({ shop, children }: { shop: Shop; children: ReactNode }) {
   useKeepCurrent(shop);
@@ -14,6 +16,7 @@ export function OpenShop({ shop, children }: { shop: Shop; children: ReactNode }
   return (
     <ShopContext value={shop}>
       <ScreenBannerContext value={<OfflineBanner />}>{children}</ScreenBannerContext>
+      <Notifications />
     </ShopContext>
   );
 }
