@@ -4,6 +4,7 @@ import { renderRouter } from 'expo-router/testing-library';
 
 import { account } from '@/stores/account';
 import { usePreferences } from '@/stores/preferences';
+import { usePushPermission } from '@/stores/push';
 import { useToasts } from '@/stores/toasts';
 import type { Marketplace } from '@dev/marketplace/marketplace';
 import type { Shop } from '@dev/marketplace/shop';
@@ -54,7 +55,7 @@ export function phoneForEachTest() {
     await phone.quit();
     await network.backend.close();
     jest.clearAllTimers();
-    for (const store of [usePreferences, useToasts]) store.setState(store.getInitialState());
+    for (const store of [usePreferences, usePushPermission, useToasts]) store.setState(store.getInitialState());
     await AsyncStorage.clear();
     jest.requireMock('expo-secure-store').keychain.clear();
     jest.clearAllMocks();
