@@ -7,9 +7,8 @@ import { createHttpTransport } from '@/services/backend/httpTransport';
 import { documentFiles } from '@/services/documents/documentFiles';
 import { photoFilesOf } from '@/services/photos/photoFiles';
 import { secrets } from '@/services/secrets';
-import { createWorkingTab } from '@/services/workingTab';
-
 import { removeSharedFile } from '@/services/shareFile';
+import { createWorkingTab } from '@/services/workingTab';
 import { createAccount } from '@/sync/account';
 import { systemClock } from '@/sync/device';
 

@@ -18,5 +18,7 @@ test('Open document', async ({ page, shop, open }) => {
   await page.getByRole('button', { name: 'Share: Statement' }).click();
   const shared = await sharing;
   expect(shared.suggestedFilename()).toBe('2026-11_Statement_Hof-Sonnhalde_CHF4218.35.pdf');
-  expect(await readFile(await shared.path())).toEqual(await (await page.request.get(statement.fileUrl)).body());
+  expect(await readFile(await shared.path())).toEqual(
+    await (await page.request.get(statement.fileUrl)).body(),
+  );
 });

@@ -30,10 +30,19 @@ test('settings changed without signal reach the server later', async ({ page, sh
   await page.reload();
   await expect
     .poll(() => shop.api.get('/me'))
-    .toMatchObject({ defaultLocation: 'Münsterplatz, Bern', notifyCancelledReservation: false, notifyNewReservation: true });
+    .toMatchObject({
+      defaultLocation: 'Münsterplatz, Bern',
+      notifyCancelledReservation: false,
+      notifyNewReservation: true,
+    });
 });
 
-test('toasts tell of reservations and of the next pick-up, and open their records', async ({ page, shop, open, time }) => {
+test('toasts tell of reservations and of the next pick-up, and open their records', async ({
+  page,
+  shop,
+  open,
+  time,
+}) => {
   const nextPoll = () => time.advance(10_000);
   async function tapToast(name: string) {
     const toast = page.getByRole('status').getByRole('button', { name });
@@ -52,6 +61,8 @@ test('toasts tell of reservations and of the next pick-up, and open their record
   await expect(page).toHaveURL(`/reservations/${reservation.id}`);
 
   await time.advance(10 * 60_000);
-  await page.getByRole('button', { name: `Pick-up opens at ${zurichTime(slot.startsAt)} · Bundesplatz` }).click();
+  await page
+    .getByRole('button', { name: `Pick-up opens at ${zurichTime(slot.startsAt)} · Bundesplatz` })
+    .click();
   await expect(page).toHaveURL(`/slots/${slot.id}`);
 });

@@ -12,7 +12,9 @@ import { reachBackend } from './network';
 import { phoneForEachTest } from './phone';
 
 jest.mock('expo-intent-launcher', () => ({ startActivityAsync: jest.fn(async () => ({ resultCode: 0 })) }));
-jest.mock('expo-print', () => ({ printAsync: jest.fn().mockRejectedValue({ code: 'ERR_PRINT_INCOMPLETE' }) }));
+jest.mock('expo-print', () => ({
+  printAsync: jest.fn().mockRejectedValue({ code: 'ERR_PRINT_INCOMPLETE' }),
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => ({ type: 'opened' })) }));
 
@@ -33,7 +35,8 @@ Object.defineProperty(File.prototype, 'contentUri', {
   },
 });
 
-const filesIn = (folder) => folder.list().flatMap((entry) => (entry instanceof Directory ? filesIn(entry) : entry.name));
+const filesIn = (folder) =>
+  folder.list().flatMap((entry) => (entry instanceof Directory ? filesIn(entry) : entry.name));
 const storedFiles = () => [Paths.document, Paths.cache].flatMap(filesIn);
 
 async function press(name) {
@@ -73,7 +76,10 @@ test('a downloaded document opens after a restart without signal', async () => {
   expect({ ios: printAsync.mock.calls, android: startActivityAsync.mock.calls }[Platform.OS]).toEqual([
     Platform.select({
       ios: [{ uri: expect.stringMatching(`^file://.*/${NAME}$`) }],
-      android: ['android.intent.action.VIEW', { data: `content://files/${NAME}`, type: 'application/pdf', flags: 1 }],
+      android: [
+        'android.intent.action.VIEW',
+        { data: `content://files/${NAME}`, type: 'application/pdf', flags: 1 },
+      ],
     }),
   ]);
   expect(openBrowserAsync).not.toHaveBeenCalled();

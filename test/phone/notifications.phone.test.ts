@@ -7,6 +7,7 @@ import { toIso, zurichTime } from '@domain/zurichTime';
 import { centre } from './notificationCentre';
 import { phoneForEachTest } from './phone';
 
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-notifications', () => jest.requireActual('./notificationCentre').expoNotifications);
 jest.mock('@/services/push/installedChannel', () => jest.requireActual('@dev/localPushChannel'));
 

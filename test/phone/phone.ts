@@ -11,6 +11,11 @@ import type { Shop } from '@dev/marketplace/shop';
 
 import { network } from './network';
 
+// With an empty cache, a file's first test waits for Babel to compile the whole app.
+jest.setTimeout(300_000);
+
+const FRAME_MS = 20;
+
 /** Lets time pass on the phone and the backend, and the screens catch up. */
 const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
 
@@ -33,7 +38,9 @@ export function phoneForEachTest() {
       }
       const app = renderRouter('app', { initialUrl: path });
       await wait();
-      await wait();
+      // A list reports its layout a frame later.
+      await wait(FRAME_MS);
+      await wait(FRAME_MS);
       return app;
     },
 
@@ -55,7 +62,8 @@ export function phoneForEachTest() {
     await phone.quit();
     await network.backend.close();
     jest.clearAllTimers();
-    for (const store of [usePreferences, usePushPermission, useToasts]) store.setState(store.getInitialState());
+    for (const store of [usePreferences, usePushPermission, useToasts])
+      store.setState(store.getInitialState());
     await AsyncStorage.clear();
     jest.requireMock('expo-secure-store').keychain.clear();
     jest.clearAllMocks();

@@ -1,13 +1,13 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Text } from '@/components/ui/Text';
 import { useShopView } from '@/hooks/useShop';
 import { pushChannel } from '@/services/push/installedChannel';
+import { openSystemSettings } from '@/services/systemSettings';
 import { updatePushPermission, usePushPermission } from '@/stores/push';
 
 /** Says so if the toggles promise more than this phone or this build can deliver. */
@@ -40,7 +40,7 @@ export function NotificationReach() {
           <Button
             compact
             label={t('settings.reach.openSettings')}
-            onPress={() => void Linking.openSettings()}
+            onPress={() => void openSystemSettings?.()}
           />
         </Callout>
       );
