@@ -1,7 +1,8 @@
 import { DEFAULT_CATEGORY } from './categories';
 import { plainFrancs } from './money';
-import { fromThousandths } from './quantity';
+import { fromThousandths, isSoldWhole, type Unit } from './quantity';
 import type { Offer } from './schemas/offer';
+import { type CountProblem, type Reading, readStock } from './typedInput';
 
 type Described = Pick<Offer, 'name' | 'description' | 'unit' | 'category' | 'photoIds'>;
 
@@ -33,4 +34,15 @@ export function formOf(offer: Offer | null): OfferForm {
   const { name, description, unit, category, photoIds } = offer;
   const figures = { price: plainFrancs(offer.priceRappen), stock: stockAsTyped(offer) };
   return { name, description, unit, category, photoIds, ...figures };
+}
+
+/** A stock is typed whole, but the weighed rest that the field began with may stay. It reads as undefined. */
+export function readStockOrRest(
+  typed: string,
+  base: Offer | null,
+  unit: Unit,
+): Reading<OfferValues['stock'], CountProblem> {
+  const reading = readStock(typed);
+  const isRest = !reading.ok && base && !isSoldWhole(unit) && typed.trim() === stockAsTyped(base);
+  return isRest ? { ok: true, value: undefined } : reading;
 }

@@ -5,6 +5,8 @@ export interface PhotoSource {
   uri: string;
   fileName?: string | null;
   mimeType?: string;
+  /** 0 or less if the gallery found no picture in the file. */
+  width?: number;
   /** Set where the gallery already shows that the file cannot be used. */
   problem?: PhotoProblem;
 }

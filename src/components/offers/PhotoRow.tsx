@@ -1,0 +1,34 @@
+import { lazy, Suspense, useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { AlbumPhoto } from '@/hooks/offers/useAlbum';
+
+import { PhotoTile } from './PhotoTile';
+
+export interface PhotoRowProps {
+  photos: AlbumPhoto[];
+  side: number;
+  onOpen: (index: number) => void;
+  onArrange: (ids: string[]) => void;
+}
+
+const DraggablePhotoRow = lazy(async () => ({
+  default: (await import('./DraggablePhotoRow')).DraggablePhotoRow,
+}));
+
+/** The photos show at once. Dragging, which brings reanimated and gesture-handler, follows when there are two. */
+export function PhotoRow(props: PhotoRowProps) {
+  const { photos, side, onOpen } = props;
+  const still = (
+    <View style={styles.row}>
+      {photos.map((photo, index) => (
+        <PhotoTile key={photo.id} photo={photo} index={index} side={side} onPress={() => onOpen(index)} />
+      ))}
+    </View>
+  );
+  const draggable = useDeferredValue(photos.length > 1, false);
+
+  return <Suspense fallback={still}>{draggable ? <DraggablePhotoRow {...props} /> : still}</Suspense>;
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row' } });
