@@ -150,8 +150,7 @@ export const offers: typeof english = {
     shutter: 'Foto aufnehmen',
     done: 'Fertig',
     failed: 'Die Aufnahme hat nicht geklappt. Versuchen Sie es erneut.',
-    unavailable:
-      'Gerla kann die Kamera nicht verwenden. Erlauben Sie sie in den Einstellungen oder wählen Sie Fotos aus der Galerie.',
+    unavailable: 'Prüfen Sie, ob sie erlaubt und frei ist, oder wählen Sie Fotos aus der Galerie.',
   },
   uploads: {
     pending_one: '{{count}} Foto wird hochgeladen',

@@ -147,7 +147,7 @@ export const offers = {
     shutter: 'Take photo',
     done: 'Done',
     failed: 'The photo could not be taken. Try again.',
-    unavailable: 'Gerla cannot use the camera. Allow it in your settings, or add photos from the gallery.',
+    unavailable: 'Check that it is allowed and not in use elsewhere, or add photos from the gallery.',
   },
   uploads: {
     pending_one: 'Uploading {{count}} photo',

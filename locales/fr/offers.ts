@@ -150,8 +150,7 @@ export const offers: typeof english = {
     shutter: 'Prendre la photo',
     done: 'Terminé',
     failed: 'La photo n’a pas pu être prise. Réessayez.',
-    unavailable:
-      'Gerla ne peut pas utiliser la caméra. Autorisez-la dans les réglages ou choisissez des photos dans la galerie.',
+    unavailable: 'Vérifiez qu’elle est autorisée et libre, ou choisissez des photos dans la galerie.',
   },
   uploads: {
     pending_one: 'Envoi de {{count}} photo',

@@ -149,8 +149,7 @@ export const offers: typeof english = {
     shutter: 'Scatta la foto',
     done: 'Fine',
     failed: 'Non è stato possibile scattare la foto. Riprovi.',
-    unavailable:
-      'Gerla non può usare la fotocamera. La consenta nelle impostazioni o scelga le foto dalla galleria.',
+    unavailable: 'Controlli che sia consentita e libera, o scelga le foto dalla galleria.',
   },
   uploads: {
     pending_one: 'Caricamento di {{count}} foto',

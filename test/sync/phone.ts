@@ -16,7 +16,8 @@ export const failing = async () => Promise.reject(new Error('Out of order'));
 /** The real sync code on a phone whose network, storage, clock and battery are in a test's hands. */
 export function createPhone(world: World) {
   const disk = createMemoryDisk();
-  const photoFilesOf = memoryPhotoFiles();
+  const photos = new Map<string, Blob>();
+  const photoFilesOf = memoryPhotoFiles(photos);
   let power = { on: false };
 
   function boot() {
@@ -63,6 +64,7 @@ export function createPhone(world: World) {
 
   const phone = {
     disk,
+    photos,
     network: working,
     storage: working,
     clockError: 0,

@@ -1,4 +1,5 @@
-import { CameraView, useCameraPermissions } from 'expo-camera';
+import { CameraView } from 'expo-camera';
+import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,8 +9,10 @@ import { Callout } from '@/components/ui/Callout';
 import { Touchable } from '@/components/ui/Touchable';
 import { size } from '@/constants/spacing';
 import type { Album } from '@/hooks/offers/useAlbum';
+import { useCameraAccess } from '@/hooks/scanner/useCameraAccess';
 import { createStyles } from '@/hooks/useTheme';
 import { haptics } from '@/services/haptics';
+import { openSystemSettings } from '@/services/systemSettings';
 import { LIMITS } from '@domain/limits';
 
 import { DarkRoom } from './DarkRoom';
@@ -25,17 +28,17 @@ export function PhotoCamera({ album: { photos, add }, onClose }: PhotoCameraProp
   const { t } = useTranslation();
   const styles = useStyles();
   const camera = useRef<CameraView>(null);
-  const [permission] = useCameraPermissions({ request: true });
+  const access = useCameraAccess();
   const [ready, setReady] = useState(false);
-  const [problem, setProblem] = useState<'failed' | 'unavailable' | null>(null);
-  const shown = permission && !permission.granted ? 'unavailable' : problem;
+  const [missed, setMissed] = useState(false);
+  const openSettings = access.problem === 'denied' && openSystemSettings;
 
   async function shoot() {
     setReady(false);
     haptics.tap();
     const picture = await camera.current?.takePictureAsync({ imageType: 'jpg' }).catch(() => undefined);
     setReady(true);
-    setProblem(picture ? null : 'failed');
+    setMissed(!picture);
     if (!picture) return;
     add({ uri: picture.uri });
     if (photos.length + 1 >= LIMITS.photosPerOffer) onClose();
@@ -64,20 +67,33 @@ export function PhotoCamera({ album: { photos, add }, onClose }: PhotoCameraProp
         </>
       }
     >
-      {permission?.granted && (
+      {access.granted && (
         <CameraView
           ref={camera}
           facing="back"
           style={StyleSheet.absoluteFill}
           onCameraReady={() => setReady(true)}
-          onMountError={() => setProblem('unavailable')}
+          onMountError={access.fail}
         />
       )}
-      {shown && (
-        <View style={styles.notice}>
-          <Callout tone="error" message={t(`offers.camera.${shown}`)} />
-        </View>
-      )}
+      <View style={styles.notice}>
+        {missed && <Callout tone="error" message={t('offers.camera.failed')} />}
+        {access.problem && (
+          <Callout
+            tone="warning"
+            icon={CameraOff}
+            title={t(`scanner.camera.${access.problem}`)}
+            message={t('offers.camera.unavailable')}
+          >
+            <Button
+              compact
+              variant="ink"
+              label={t(openSettings ? 'scanner.camera.openSettings' : 'common.retry')}
+              onPress={openSettings || access.retry}
+            />
+          </Callout>
+        )}
+      </View>
     </DarkRoom>
   );
 }

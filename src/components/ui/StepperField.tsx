@@ -18,7 +18,7 @@ export function StepperField({ min, max, ...field }: StepperFieldProps) {
   const { label, value, onChangeText } = field;
   // Text that is no number gives NaN, which disables both buttons and so is never overwritten.
   const count = Number(value.replace(/[\s'’]/g, ''));
-  const step = (by: number) => onChangeText(String(Math.min(max, Math.max(min, Math.round(count) + by))));
+  const stepTo = (next: number) => onChangeText(String(Math.min(max, Math.max(min, next))));
 
   return (
     <TextField
@@ -31,14 +31,14 @@ export function StepperField({ min, max, ...field }: StepperFieldProps) {
             variant="plain"
             label={t('common.decrease', { label })}
             disabled={!(count > min)}
-            onPress={() => step(-1)}
+            onPress={() => stepTo(Math.ceil(count) - 1)}
           />
           <IconButton
             icon={Plus}
             variant="plain"
             label={t('common.increase', { label })}
             disabled={!(count < max)}
-            onPress={() => step(1)}
+            onPress={() => stepTo(Math.floor(count) + 1)}
           />
         </>
       }
