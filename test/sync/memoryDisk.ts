@@ -5,8 +5,8 @@ const bytesOf = (entries: Iterable<[string, string]>) =>
   [...entries].reduce((sum, [key, value]) => sum + Buffer.byteLength(key) + Buffer.byteLength(value), 0);
 
 /** What a phone keeps while it is off, within Android's limits. */
-export function createMemoryDisk() {
-  const values = new Map<string, string>();
+export function createMemoryDisk(stored?: Iterable<[string, string]>) {
+  const values = new Map(stored);
 
   const disk = {
     values,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setMaxListeners } from 'node:events';
 
 import { createAccount } from '@/sync/account';
 import type { Shop } from '@/sync/shop';
@@ -7,6 +8,9 @@ import { createMemoryDisk } from './memoryDisk';
 import type { World } from './world';
 import { memoryPhotoFiles } from '../offers/memoryPhotoFiles';
 
+// A shop's requests and timers all listen to one signal, which Node would take for a leak.
+setMaxListeners(30);
+
 const never = () => new Promise(() => {});
 
 /** For `phone.network` and `phone.storage`, which each get an operation and the means to carry it out. */
@@ -14,8 +18,8 @@ export const working = async (operation, perform) => perform(operation);
 export const failing = async () => Promise.reject(new Error('Out of order'));
 
 /** The real sync code on a phone whose network, storage, clock and battery are in a test's hands. */
-export function createPhone(world: World) {
-  const disk = createMemoryDisk();
+export function createPhone(world: World, stored?: Iterable<[string, string]>) {
+  const disk = createMemoryDisk(stored);
   const photos = new Map<string, Blob>();
   const photoFilesOf = memoryPhotoFiles(photos);
   let power = { on: false };

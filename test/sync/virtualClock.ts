@@ -6,6 +6,11 @@ export function createVirtualClock(start: number) {
   return {
     now: () => time,
 
+    rewind() {
+      time = start;
+      timers.clear();
+    },
+
     after(ms: number, run: () => void) {
       const timer = { at: time + ms, run };
       timers.add(timer);

@@ -18,16 +18,20 @@ export async function createWorld() {
   const app = await createApp({ db, now: clock.now, passwordCost, operatorKey: OPERATOR_KEY });
   let underWay = 0;
 
-  async function serve({ method, path, query = {}, body, headers }: BackendRequest) {
+  async function serve(request: BackendRequest) {
+    const { method, path, query = {}, body, headers } = request;
     underWay++;
     const response = await app.request(`/api${path}?${new URLSearchParams(query)}`, {
       method,
       headers: { ...(body && { 'Content-Type': 'application/json' }), ...headers },
       body: JSON.stringify(body),
     });
-    const answer = response.status === 204 ? '' : JSON.parse(await response.text());
+    const { status } = response;
+    const text = await response.text();
+    const answer = { status, body: text && JSON.parse(text), date: response.headers.get('Date') };
     underWay--;
-    return { status: response.status, body: answer, date: response.headers.get('Date') };
+    world.onAnswer(request, answer);
+    return answer;
   }
 
   /** Resolves once all that is left to happen waits for the clock, or for the test. */
@@ -36,11 +40,12 @@ export async function createWorld() {
     while (underWay > 0);
   }
 
-  return {
+  const world = {
     clock,
     db,
     serve,
     settle,
+    onAnswer(_request, _answer) {},
     marketplace: createMarketplace(app.request, OPERATOR_KEY, { ...clock, at: (_, work) => work() }),
     restartServer: () => drawEpoch(db),
     async pass(ms: number) {
@@ -49,6 +54,7 @@ export async function createWorld() {
       while (clock.step(end));
     },
   };
+  return world;
 }
 
 export type World = Awaited<ReturnType<typeof createWorld>>;
