@@ -24,6 +24,7 @@ export const sync: typeof english = {
   stillOffline: 'Noch keine Verbindung. Gerla versucht es weiter.',
   waiting: 'Noch zu senden',
   settings: 'Einstellungen',
+  slot: 'Abholfenster: {{start}}',
   step: {
     confirmed: 'Bestätigt',
     ready: 'Als abholbereit markiert',

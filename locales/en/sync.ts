@@ -20,6 +20,7 @@ export const sync = {
   stillOffline: 'Still no connection. Gerla keeps trying.',
   waiting: 'Waiting to go out',
   settings: 'Settings',
+  slot: 'Slot: {{start}}',
   step: {
     confirmed: 'Confirmed',
     ready: 'Marked ready',
@@ -35,7 +36,7 @@ export const sync = {
   notices: {
     dismiss: 'Got it',
     showMore: 'Show more ({{count}})',
-    kind: { goodsOut: 'Goods went out', overruled: 'This did not go through', repeat: 'Already done' },
+    kind: { goodsOut: 'Goods went out', overruled: 'Did not go through', repeat: 'Already done' },
     did: {
       confirmed_one: 'You confirmed this reservation.',
       confirmed_other: 'You confirmed {{count}} reservations.',

@@ -22,6 +22,7 @@ export const sync: typeof english = {
   stillOffline: 'Toujours pas de connexion. Gerla continue d’essayer.',
   waiting: 'En attente d’envoi',
   settings: 'Réglages',
+  slot: 'Créneau : {{start}}',
   step: {
     confirmed: 'Confirmée',
     ready: 'Marquée prête',

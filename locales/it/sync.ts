@@ -22,6 +22,7 @@ export const sync: typeof english = {
   stillOffline: 'Ancora nessuna connessione. Gerla continua a provare.',
   waiting: 'In attesa di invio',
   settings: 'Impostazioni',
+  slot: 'Fascia: {{start}}',
   step: {
     confirmed: 'Confermata',
     ready: 'Segnata come pronta',

@@ -17,6 +17,8 @@ import { useFormat } from '@/hooks/useFormat';
 import { stepOf } from '@/sync/notices';
 import type { PendingAction } from '@/sync/queue/pendingAction';
 
+import { shortMoment } from './shortMoment';
+
 function useSubject({ kind, payload, recordId }: PendingAction): {
   name: string;
   icon: LucideIcon;
@@ -30,7 +32,7 @@ function useSubject({ kind, payload, recordId }: PendingAction): {
       return { name: payload.code, icon: ClipboardList, href: `/reservations/${recordId}` };
     case 'slot_state':
       return {
-        name: format.moment(payload.startsAt, today),
+        name: t('sync.slot', { start: format.moment(payload.startsAt, today) }),
         icon: CalendarClock,
         href: `/slots/${recordId}`,
       };
@@ -51,7 +53,6 @@ interface ActionRowProps {
 export function ActionRow({ action, control, children }: ActionRowProps) {
   const { t } = useTranslation();
   const router = useRouter();
-  const format = useFormat();
   const today = useToday();
   const { name, icon, href } = useSubject(action);
   const customer = useActionReservation(action)?.customerName;
@@ -64,7 +65,7 @@ export function ActionRow({ action, control, children }: ActionRowProps) {
       onPress={() => router.push(href)}
     >
       <Text variant="caption" tone="muted">
-        {t(`sync.step.${stepOf(action)}`)} · {format.moment(action.createdAt, today)}
+        {t(`sync.step.${stepOf(action)}`)} · {shortMoment(action.createdAt, today)}
       </Text>
       {children}
     </Row>

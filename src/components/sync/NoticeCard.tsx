@@ -19,8 +19,9 @@ export function NoticeCard({ notice: { kind, step, cause, actions, actionIds } }
   const { t } = useTranslation();
   const shop = useShop();
   const store = useStoreAction();
-  const [rows, setRows] = useState(SHORT_RUN);
+  const [added, setAdded] = useState(0);
   const count = actions.length;
+  const rows = added + (kind === 'repeat' && count > SHORT_RUN ? 0 : SHORT_RUN);
   const why = t(`sync.notices.cause.${cause}`, { count });
   // The next notice moves up under the thumb, and must not go unread with a double tap.
   const dismiss = () => oncePerTap(() => store(shop.dismissNotices(actionIds)));
@@ -43,7 +44,7 @@ export function NoticeCard({ notice: { kind, step, cause, actions, actionIds } }
             compact
             variant="plain"
             label={t('sync.notices.showMore', { count: count - rows })}
-            onPress={() => setRows(rows + MORE_ROWS)}
+            onPress={() => setAdded(added + MORE_ROWS)}
           />
         )}
       </View>

@@ -5,14 +5,9 @@ import { Banner } from '@/components/ui/Banner';
 import { useNotices } from '@/hooks/sync/useNotices';
 import { useToday } from '@/hooks/useClock';
 import { useSyncStatus } from '@/hooks/useShop';
-import { type Day, formatDay, zurichDay, zurichTime } from '@domain/zurichTime';
 
 import { NOTICE_LOOKS, STATE_LOOKS, stateOf } from './looks';
-
-const shortMoment = (instant: number, today: Day) =>
-  zurichDay(instant) === today
-    ? zurichTime(instant)
-    : `${formatDay(zurichDay(instant))}, ${zurichTime(instant)}`;
+import { shortMoment } from './shortMoment';
 
 /** Shows while the backend is not answering, actions are late or notices wait, and leads to the Sync screen. */
 export function OfflineBanner() {

@@ -24,15 +24,20 @@ export function SyncOverview() {
   const waiting = useSyncStatus((status) => status.waiting.length);
   const state = useSyncStatus(({ offline }) => stateOf(offline, waiting));
   const notices = useNotices();
+  const unreadable = useSyncStatus((status) => status.unreadable.length);
+  // "Everything is sent" would sound like good news above a notice.
+  const onlyNotices = state === 'current' && notices.length + unreadable > 0;
 
   return (
     <View style={styles.stack}>
-      <StateCard
-        {...STATE_LOOKS[state]}
-        title={t(`sync.state.${state}`)}
-        subtitle={asOf === null ? undefined : t('sync.lastContact', { moment: format.moment(asOf, today) })}
-        message={t(`sync.explanation.${state}`)}
-      />
+      {!onlyNotices && (
+        <StateCard
+          {...STATE_LOOKS[state]}
+          title={t(`sync.state.${state}`)}
+          subtitle={asOf === null ? undefined : t('sync.lastContact', { moment: format.moment(asOf, today) })}
+          message={t(`sync.explanation.${state}`)}
+        />
+      )}
       {notices.map((notice) => (
         <NoticeCard key={notice.id} notice={notice} />
       ))}

@@ -1,33 +1,40 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 
 import { i18n } from '@/i18n/i18n';
 import { haptics } from '@/services/haptics';
-import { showToast } from '@/stores/toasts';
-import { noticesFrom } from '@/sync/notices';
+import { dismissToast, showToast } from '@/stores/toasts';
+import { type Notice, noticesFrom } from '@/sync/notices';
 import type { Shop } from '@/sync/shop';
+
+function toast({ kind, actions }: Notice) {
+  const harmless = kind === 'repeat';
+  const customer = harmless ? undefined : actions[0]?.answer.reservation?.customerName;
+  if (!harmless) haptics.error();
+  return showToast({
+    text: [i18n.t(`sync.notices.kind.${kind}`), customer].filter(Boolean).join(' · '),
+    tone: harmless ? 'info' : 'error',
+    onPress: () => router.navigate('/sync'),
+  });
+}
 
 /** Tells of a notice as it appears, also over the scanner, which has no banner. One that only grows stays quiet. */
 export function useNoticeToasts(shop: Shop) {
-  useEffect(
-    () =>
-      shop.status.subscribe(({ refused }, before) => {
-        if (refused.length <= before.refused.length) return;
-        const { reservations } = shop.view.getState();
-        const notices = noticesFrom(refused, reservations);
-        const fresh = notices.find(({ id }) => id === refused.at(-1)?.id);
-        const harmless = fresh?.kind === 'repeat';
-        // A harmless notice must not push a graver one's toast away.
-        if (!fresh || (harmless && notices.length > 1)) return;
+  const noticesInView = usePathname() === '/sync';
 
-        const customer = harmless ? undefined : fresh.actions[0]?.answer.reservation?.customerName;
-        if (!harmless) haptics.error();
-        showToast({
-          text: [i18n.t(`sync.notices.kind.${fresh.kind}`), customer].filter(Boolean).join(' · '),
-          tone: harmless ? 'info' : 'error',
-          onPress: () => router.navigate('/sync'),
-        });
-      }),
-    [shop],
-  );
+  useEffect(() => {
+    if (noticesInView) return;
+    let shown = 0;
+    const unsubscribe = shop.status.subscribe(({ refused }, before) => {
+      if (refused.length <= before.refused.length) return;
+      const notices = noticesFrom(refused, shop.view.getState().reservations);
+      const fresh = notices.find(({ id }) => id === refused.at(-1)?.id);
+      // A harmless notice must not push a graver one's toast away.
+      if (fresh && (fresh.kind !== 'repeat' || notices.length === 1)) shown = toast(fresh);
+    });
+    return () => {
+      unsubscribe();
+      dismissToast(shown);
+    };
+  }, [shop, noticesInView]);
 }
