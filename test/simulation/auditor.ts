@@ -7,16 +7,20 @@ import { keyOf, type Phone } from '../sync/phone';
 export const STOCK = 500;
 
 /** How far along its way a reservation is. All final statuses are equally far. */
-const progress = (status) => (OPEN_STATUSES.includes(status) ? OPEN_STATUSES.indexOf(status) : OPEN_STATUSES.length);
+const progress = (status) =>
+  OPEN_STATUSES.includes(status) ? OPEN_STATUSES.indexOf(status) : OPEN_STATUSES.length;
 const counterOf = (revision) => Number(revision?.split('.')[1] ?? 0);
 
 export function addsUp({ offers, slots, reservations }) {
   const holding = [...reservations.values()].filter(({ status }) => status !== 'cancelled');
   const items = holding.flatMap((reservation) => reservation.items);
-  const reserved = ({ id }) => sumBy(items, (item) => (item.offerId === id ? Math.round(item.quantity * 1000) : 0));
+  const reserved = ({ id }) =>
+    sumBy(items, (item) => (item.offerId === id ? Math.round(item.quantity * 1000) : 0));
   return (
     [...offers.values()].every((offer) => offer.stockThousandths + reserved(offer) === STOCK * 1000) &&
-    [...slots.values()].every(({ id, booked }) => booked === holding.filter(({ slotId }) => slotId === id).length)
+    [...slots.values()].every(
+      ({ id, booked }) => booked === holding.filter(({ slotId }) => slotId === id).length,
+    )
   );
 }
 
@@ -60,7 +64,8 @@ export function audit(phone: Phone, report: (finding: string) => void) {
 
   return {
     /** What the seller asked for excuses an action's disappearance. */
-    mark: (actions, wish: 'undone' | 'dismissed') => actions.forEach(({ id }) => (ledger.get(id)[wish] = true)),
+    mark: (actions, wish: 'undone' | 'dismissed') =>
+      actions.forEach(({ id }) => (ledger.get(id)[wish] = true)),
 
     onAnswer(request, { status }, { tookEffect }) {
       if (request.path === '/auth/refresh' && status === 401) refusedSignIns.add(request.body.refreshToken);

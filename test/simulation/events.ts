@@ -1,5 +1,5 @@
-import { leadsTo, STATUSES } from '@domain/statusTable';
 import { RefusedError } from '@dev/marketplace/apiCaller';
+import { leadsTo, STATUSES } from '@domain/statusTable';
 
 import { DAY, HOUR } from '../server/testShop';
 
@@ -38,7 +38,8 @@ const TAPS = {
     attempt(phone.shop.setSlotState([pick(slots, choice)], choice < 420 ? 'open' : 'closed')),
   toggleOffer: ({ phone, choice, offers }) =>
     attempt(phone.shop.setOfferStatus(pick(offers, choice), choice < 420 ? 'active' : 'paused')),
-  changeSettings: ({ phone, choice }) => attempt(phone.shop.saveSettings({ defaultLocation: `Stall ${choice}` })),
+  changeSettings: ({ phone, choice }) =>
+    attempt(phone.shop.saveSettings({ defaultLocation: `Stall ${choice}` })),
   dismissNotices({ phone, auditor }) {
     auditor.mark(phone.status.refused, 'dismissed');
     attempt(phone.shop.dismissNotices(phone.status.refused.map(({ id }) => id)));
@@ -54,11 +55,14 @@ const HAPPENINGS = {
       seller
         .reserve({
           slot: pick(slots, choice),
-          items: offers.slice(choice % 3 ? 0 : 1).map(({ id, unit }) => ({ offerId: id, quantity: unit === 'kg' ? 0.35 : 2 })),
+          items: offers
+            .slice(choice % 3 ? 0 : 1)
+            .map(({ id, unit }) => ({ offerId: id, quantity: unit === 'kg' ? 0.35 : 2 })),
         })
         .then((reservation) => reservations.push(reservation)),
     ),
-  customerCancels: ({ seller, choice, reservations }) => unlessRefused(seller.customerCancels(pick(reservations, choice))),
+  customerCancels: ({ seller, choice, reservations }) =>
+    unlessRefused(seller.customerCancels(pick(reservations, choice))),
   signalChanges: ({ chaos, phone }) => chaos.toggleSignal(phone),
   readWillFail: ({ chaos, choice }) => chaos.failReadAfter(choice % 10),
   crash: ({ phone }) => phone.restart(),

@@ -7,7 +7,10 @@ import type { World } from '../sync/world';
 /** Sets up a shop and two signed-in phones once. Each call of the result turns the world back to that moment. */
 export async function prepareMorning(world: World) {
   const seller = await world.marketplace.addSeller();
-  const offers = [await seller.addOffer({ stock: STOCK }), await seller.addOffer({ stock: STOCK, unit: 'kg' })];
+  const offers = [
+    await seller.addOffer({ stock: STOCK }),
+    await seller.addOffer({ stock: STOCK, unit: 'kg' }),
+  ];
   // The first ends during most histories, which brings no-shows and slots that cannot be opened.
   const slots = [await seller.addSlot({ startsInMinutes: -1, minutes: 1.1 }), await seller.addSlot()];
   const reservations = await seller.reserveMany(4, (at) => ({ slot: slots[at % 2] }));

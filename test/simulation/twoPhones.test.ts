@@ -94,7 +94,9 @@ test(
     const world = await createWorld();
     const newMorning = await prepareMorning(world);
     const property = fc.asyncProperty(history, async (steps) => live(await newMorning(), steps));
-    await fc.assert(property, { numRuns: HISTORIES, seed: SEED, unbiased: true }).finally(() => world.db.destroy());
+    await fc
+      .assert(property, { numRuns: HISTORIES, seed: SEED, unbiased: true })
+      .finally(() => world.db.destroy());
 
     // A simulation in which nothing happens would pass too.
     expect(Math.min(...Object.values(totals))).toBeGreaterThan(HISTORIES / 2);
