@@ -1,0 +1,21 @@
+import { expect, test } from '@test/support/fixtures';
+import { offlineBanner, rowOf, takeStep } from '@test/support/offline';
+
+test('Offline queue', async ({ page, context, shop, open, watchdog }) => {
+  watchdog.allowFailedRequests();
+  const reservation = await shop.reserve({ status: 'confirmed' });
+  const row = rowOf(page, reservation);
+  await open('/reservations');
+  await row.waitFor();
+
+  await context.setOffline(true);
+  await takeStep(page, reservation, 'Mark ready');
+  await expect(row).toContainText(/ready.*to sync/);
+  await expect(offlineBanner(page)).toHaveText(/Offline · as of .*\d\d:\d\d · 1 to sync/);
+  expect((await shop.reservation(reservation)).status).toBe('confirmed');
+
+  await context.setOffline(false);
+  await expect.poll(async () => (await shop.reservation(reservation)).status).toBe('ready');
+  await expect(offlineBanner(page)).toBeHidden();
+  await expect(row).not.toContainText('to sync');
+});
