@@ -5,6 +5,7 @@ import type { Instant } from '@domain/zurichTime';
 /** A running clock for the server that can be set and moved. */
 export function createClock() {
   const visit = new AsyncLocalStorage<number>();
+  let visitors = 0;
   let offset = 0;
 
   return {
@@ -16,7 +17,15 @@ export function createClock() {
       offset += ms;
     },
     /** Only `work` sees that time, so requests that arrive meanwhile are not disturbed. */
-    at: <Result>(instant: Instant, work: () => Result) => visit.run(new Date(instant).getTime(), work),
+    async at<Result>(instant: Instant, work: () => Promise<Result>) {
+      visitors++;
+      try {
+        return await visit.run(new Date(instant).getTime(), work);
+      } finally {
+        // Each storage left enabled slows every promise of the process, and is never collected.
+        if (--visitors === 0) visit.disable();
+      }
+    },
   };
 }
 
