@@ -1,5 +1,4 @@
 import { createRoute } from '@hono/zod-openapi';
-import { compress } from 'hono/compress';
 import { z } from 'zod';
 
 import { operatorAccountRoutes } from './accounts/operatorRoutes';
@@ -21,16 +20,6 @@ import { operatorReservationRoutes } from './reservations/operatorRoutes';
 import { reservationRoutes } from './reservations/routes';
 import { slotRoutes } from './slots/routes';
 
-/** Every other answer is one record, which costs more to compress than to send. */
-const LISTS = [
-  '/offers',
-  '/slots',
-  '/reservations',
-  '/documents',
-  '/operator/sellers',
-  '/operator/sellers/:id/shop',
-];
-
 const health = createRoute({
   ...forAnyone,
   method: 'get',
@@ -45,7 +34,6 @@ export function createApi() {
   api.use(apiHeaders);
   api.options('*', answerPreflight);
   api.use(requestLog);
-  api.on('GET', LISTS, compress());
 
   api.openapi(health, async (c) => {
     await readInstallation(c.var.services.db);

@@ -6,6 +6,7 @@ import { accountEditSchema, newSellerSchema } from '@domain/schemas/seller';
 import { accountSchema, addSeller, editAccount, listAccounts } from './sellers';
 import { readInstallation } from '../db/installation';
 import { forOperator, operatorWriter } from '../http/access';
+import { compressedJson } from '../http/compressedJson';
 import { idParam, json, jsonBody, keyHeader, queryOf, refusals } from '../http/describe';
 import { createRouter } from '../http/router';
 
@@ -34,7 +35,7 @@ export const operatorAccountRoutes = createRouter()
       const { db } = c.var.services;
       // Revisions count per seller, so a list across sellers has only the epoch to give.
       const { epoch } = await readInstallation(db);
-      return c.json({ ...(await listAccounts(db, c.req.valid('query'))), revision: epoch }, 200);
+      return compressedJson(c, { ...(await listAccounts(db, c.req.valid('query'))), revision: epoch });
     },
   )
   .openapi(

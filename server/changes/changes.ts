@@ -5,12 +5,26 @@ import type { Changes } from '@domain/schemas/changes';
 import { formatRevision, readRevision } from './revisions';
 import type { Caller } from '../accounts/caller';
 import { toSeller } from '../accounts/sellers';
-import type { Database } from '../db/tables';
+import type { Database, Tables } from '../db/tables';
 import { toDocument } from '../documents/documents';
 import { toOffer } from '../offers/offers';
 import { toReservation } from '../reservations/reservations';
 import type { Services } from '../services';
 import { toSlot } from '../slots/slots';
+
+const FOLLOWED = ['offers', 'slots', 'reservations', 'documents', 'deletedOffers', 'deletedSlots'] as const;
+type Followed = (typeof FOLLOWED)[number];
+
+/** Asks once which tables have changed, since it is seldom more than one or two. */
+async function changedRowsReader(db: Database, sellerId: string, since: number) {
+  const changed = (table: Followed) =>
+    sql`from ${sql.table(table)} where "sellerId" = ${sellerId} and revision > ${since}`;
+  const probes = FOLLOWED.map((table) => sql`exists (select 1 ${changed(table)}) as ${sql.id(table)}`);
+  const [hasChanged] = (await sql<Record<Followed, SqlBool>>`select ${sql.join(probes)}`.execute(db)).rows;
+
+  return async <Table extends Followed>(table: Table) =>
+    hasChanged?.[table] ? (await sql<Tables[Table]>`select * ${changed(table)}`.execute(db)).rows : [];
+}
 
 async function collectChanges(
   db: Database,
@@ -23,23 +37,20 @@ async function collectChanges(
     .selectAll()
     .where('id', '=', seller.id)
     .executeTakeFirstOrThrow();
-  const changed = sql<SqlBool>`"sellerId" = ${seller.id} and revision > ${readRevision(since, current)}`;
-
-  const offers = await db.selectFrom('offers').selectAll().where(changed).execute();
-  const slots = await db.selectFrom('slots').selectAll().where(changed).execute();
-  const reservations = await db.selectFrom('reservations').selectAll().where(changed).execute();
-  const documents = await db.selectFrom('documents').selectAll().where(changed).execute();
-  const deletedOffers = await db.selectFrom('deletedOffers').select('id').where(changed).execute();
-  const deletedSlots = await db.selectFrom('deletedSlots').select('id').where(changed).execute();
+  const changedIn = await changedRowsReader(db, seller.id, readRevision(since, current));
+  const signer = { linkSecret: current.linkSecret, now };
 
   return {
     revision: formatRevision(current),
     seller: toSeller(current, seller.pushToken),
-    offers: offers.map(toOffer),
-    slots: slots.map((row) => toSlot(row, now)),
-    reservations: reservations.map(toReservation),
-    documents: documents.map((row) => toDocument(row, { linkSecret: current.linkSecret, now })),
-    deleted: { offers: deletedOffers.map(({ id }) => id), slots: deletedSlots.map(({ id }) => id) },
+    offers: (await changedIn('offers')).map(toOffer),
+    slots: (await changedIn('slots')).map((row) => toSlot(row, now)),
+    reservations: (await changedIn('reservations')).map(toReservation),
+    documents: (await changedIn('documents')).map((row) => toDocument(row, signer)),
+    deleted: {
+      offers: (await changedIn('deletedOffers')).map(({ id }) => id),
+      slots: (await changedIn('deletedSlots')).map(({ id }) => id),
+    },
   };
 }
 

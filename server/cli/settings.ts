@@ -30,15 +30,6 @@ const settingsSchema = z.object({
   GERLA_LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`).default('info'),
 });
 
-export const SETTINGS_HELP = `
-Settings, from the environment:
-  PORT, HOST          where to listen (8080, 127.0.0.1)
-  DATABASE_URL        ${DATABASE_URL_FORMS} (file:gerla.db)
-  GERLA_OPERATOR_KEY  the key to the operator routes, which answer 401 without it
-  GERLA_PUSH_SENDER   a module that exports send(message)
-  GERLA_PROXY_HOPS    how many proxies stand in front (0)
-  GERLA_LOG_LEVEL     ${LOG_LEVELS.join(', ')} (info)`;
-
 /** A blank setting counts as not set. No message quotes a value, which may be a secret. */
 export function readSettings() {
   const { data, error } = settingsSchema.safeParse(pickBy(process.env, (value) => value?.trim()));

@@ -6,6 +6,7 @@ import { pageSchema, pagingSchema } from '@domain/schemas/page';
 
 import { followLink, listDocuments, requireDocument } from './documents';
 import { forAnyone, forSeller, type SellerEnv, sellerScope } from '../http/access';
+import { compressedJson } from '../http/compressedJson';
 import { binary, idParam, json, queryOf, refusals } from '../http/describe';
 import { createRouter } from '../http/router';
 
@@ -21,7 +22,7 @@ export const documentRoutes = createRouter<SellerEnv>()
     }),
     async (c) => {
       const page = await listDocuments(sellerScope(c), c.req.valid('query'));
-      return c.json({ ...page, revision: c.var.caller.revision }, 200);
+      return compressedJson(c, { ...page, revision: c.var.caller.revision });
     },
   )
   .openapi(

@@ -1,7 +1,7 @@
 import type { OpenAPIHono } from '@hono/zod-openapi';
-import { compress } from 'hono/compress';
 import once from 'lodash/once';
 
+import { compressedJson } from './compressedJson';
 import type { AppEnv } from './router';
 import { version } from '../../package.json';
 
@@ -28,5 +28,5 @@ export function serveOpenApi(api: OpenAPIHono<AppEnv>) {
       servers: [{ url: '/api' }],
     }),
   );
-  api.get('/openapi.json', compress(), (c) => c.json<object>(describe()));
+  api.get('/openapi.json', (c) => compressedJson<object>(c, describe()));
 }

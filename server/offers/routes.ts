@@ -6,6 +6,7 @@ import { pageSchema, pagingSchema } from '@domain/schemas/page';
 import { deleteOffer, saveOffer } from './editOffer';
 import { listOffers } from './offers';
 import { forSeller, type SellerEnv, sellerScope, sellerWrite } from '../http/access';
+import { compressedJson } from '../http/compressedJson';
 import { idParam, json, jsonBody, keyHeader, noContent, queryOf, refusals } from '../http/describe';
 import { createRouter } from '../http/router';
 
@@ -21,7 +22,7 @@ export const offerRoutes = createRouter<SellerEnv>()
     }),
     async (c) => {
       const page = await listOffers(sellerScope(c), c.req.valid('query'));
-      return c.json({ ...page, revision: c.var.caller.revision }, 200);
+      return compressedJson(c, { ...page, revision: c.var.caller.revision });
     },
   )
   .openapi(

@@ -13,6 +13,7 @@ import { push as it } from '@locales/it/push';
 import type { PushMessage, PushSender } from './pushSender';
 import type { Write } from '../db/write';
 import type { Services } from '../services';
+import { requireSlot } from '../slots/slots';
 
 const TEXTS = { de, en, fr, it };
 
@@ -24,10 +25,13 @@ const TOGGLES = {
 interface Notice {
   kind: PushMessage['data']['kind'];
   reservation: Reservation;
-  slot: PickupSlot;
 }
 
-function compose({ kind, reservation, slot }: Notice, language: Language): Omit<PushMessage, 'token'> {
+function compose(
+  { kind, reservation }: Notice,
+  slot: PickupSlot,
+  language: Language,
+): Omit<PushMessage, 'token'> {
   const { title, body } = TEXTS[language][kind];
   const values: Record<string, string> = {
     name: reservation.customerName,
@@ -43,18 +47,20 @@ function compose({ kind, reservation, slot }: Notice, language: Language): Omit<
 }
 
 async function sendToPhones({ db, now }: Services, sender: PushSender, notice: Notice) {
+  const { sellerId, slotId } = notice.reservation;
   const phones = await db
     .selectFrom('signIns')
     .innerJoin('sellers', 'sellers.id', 'signIns.sellerId')
     .select(['pushToken as token', 'language'])
-    .where('sellerId', '=', notice.reservation.sellerId)
+    .where('sellerId', '=', sellerId)
     .where(TOGGLES[notice.kind], '=', 1)
     .where('expiresAt', '>', now())
     .where('pushToken', 'is not', null)
     .$narrowType<{ token: string }>()
     .execute();
+  const slot = await requireSlot({ db, sellerId, now: now() }, slotId);
   await Promise.all(
-    phones.map(async ({ token, language }) => sender.send({ token, ...compose(notice, language) })),
+    phones.map(async ({ token, language }) => sender.send({ token, ...compose(notice, slot, language) })),
   );
 }
 

@@ -29,7 +29,7 @@ export async function moveReservation(
 ): Promise<Reservation> {
   const { db, revision, now } = write;
   const record = await requireReservation(write, id);
-  const slot = await requireSlot(write, record.slotId);
+  const slot = to === 'no_show' ? await requireSlot(write, record.slotId) : undefined;
   if (!allowedMoves(record.status, slot, now).some((step) => step === to)) {
     throw new Refusal(
       'invalid_transition',
@@ -48,7 +48,7 @@ export async function moveReservation(
 
   if (!holdsGoodsAndPlace(to)) {
     await releaseGoodsAndPlace(write, moved);
-    notifySeller(write, { kind: 'cancelled_reservation', reservation: moved, slot });
+    notifySeller(write, { kind: 'cancelled_reservation', reservation: moved });
   }
   return moved;
 }

@@ -10,6 +10,7 @@ import { placeReservation } from './placeReservation';
 import { requireAnyReservation } from './reservations';
 import { readShop } from './shop';
 import { forOperator, operatorWriter } from '../http/access';
+import { compressedJson } from '../http/compressedJson';
 import { idParam, json, jsonBody, keyHeader, refusals } from '../http/describe';
 import { createRouter } from '../http/router';
 
@@ -30,7 +31,7 @@ export const operatorReservationRoutes = createRouter()
     }),
     async (c) => {
       const { db, now } = c.var.services;
-      return c.json(await readShop({ db, sellerId: c.req.valid('param').id, now: now() }), 200);
+      return compressedJson(c, await readShop({ db, sellerId: c.req.valid('param').id, now: now() }));
     },
   )
   .openapi(

@@ -100,7 +100,7 @@ async function reserve(write: Write, wanted: NewReservation): Promise<Reservatio
     },
     slot,
   );
-  notifySeller(write, { kind: 'new_reservation', reservation, slot });
+  notifySeller(write, { kind: 'new_reservation', reservation });
   return reservation;
 }
 

@@ -12,6 +12,7 @@ import {
 import { moveReservation } from './moveReservation';
 import { listReservations, requireReservation, scan } from './reservations';
 import { forSeller, type SellerEnv, sellerScope, sellerWrite } from '../http/access';
+import { compressedJson } from '../http/compressedJson';
 import { idParam, json, jsonBody, keyHeader, queryOf, refusals } from '../http/describe';
 import { createRouter } from '../http/router';
 
@@ -39,7 +40,7 @@ export const reservationRoutes = createRouter<SellerEnv>()
     }),
     async (c) => {
       const page = await listReservations(sellerScope(c), c.req.valid('query'));
-      return c.json({ ...page, revision: c.var.caller.revision }, 200);
+      return compressedJson(c, { ...page, revision: c.var.caller.revision });
     },
   )
   .openapi(

@@ -8,6 +8,7 @@ import { newSlotsSchema, slotEditSchema, slotSchema } from '@domain/schemas/slot
 import { createSlots, deleteSlot, editSlot } from './planSlots';
 import { listSlots, requireSlot } from './slots';
 import { forSeller, type SellerEnv, sellerScope, sellerWrite } from '../http/access';
+import { compressedJson } from '../http/compressedJson';
 import { idParam, json, jsonBody, keyHeader, noContent, queryOf, refusals } from '../http/describe';
 import { createRouter } from '../http/router';
 
@@ -25,7 +26,7 @@ export const slotRoutes = createRouter<SellerEnv>()
     }),
     async (c) => {
       const page = await listSlots(sellerScope(c), c.req.valid('query'));
-      return c.json({ ...page, revision: c.var.caller.revision }, 200);
+      return compressedJson(c, { ...page, revision: c.var.caller.revision });
     },
   )
   .openapi(

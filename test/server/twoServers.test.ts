@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { sql } from 'kysely';
 import keyBy from 'lodash/keyBy';
 import sumBy from 'lodash/sumBy';
 import times from 'lodash/times';
@@ -8,6 +9,7 @@ import { outcome, succeeded, tally } from './client';
 import { createTestDatabase, POSTGRES_URL } from './testDatabase';
 import { startServer } from './testServer';
 import { PASSWORD } from './testShop';
+import { until } from './until';
 
 const CUSTOMERS = 200;
 const STOCK = 45;
@@ -127,5 +129,18 @@ async function follow(shop, servers) {
       servers[n % 2].anyone.post('/auth/sign-in', { email: shop.seller.email, password });
     await tally(10, (n) => signIn(n, 'guess'));
     expect(await tally(2, (n) => signIn(n, PASSWORD))).toEqual({ '429 too_many_attempts': 2 });
+  });
+
+  test('a server recovers by itself from lost connections and from another’s migration', async () => {
+    const { phone } = await servers[0].openShop();
+    const isServing = async () => (await tally(10, () => phone.get('/me')))[200] === 10;
+
+    await sql`alter table sellers add column "fromNextRelease" text`.execute(servers[1].db);
+    await until(isServing);
+    await sql`
+      select pg_terminate_backend(pid) from pg_stat_activity
+      where datname = current_database() and pid <> pg_backend_pid()`.execute(servers[1].db);
+    await until(isServing);
+    expect(outcome(await phone.put('/me', { language: 'fr' }))).toBe('200');
   });
 });

@@ -3,12 +3,11 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 
-import { Command } from 'commander';
 import { pino, stdTimeFunctions } from 'pino';
 
 import { withDatabase } from './databases';
 import { blame } from './failures';
-import { readSettings, SETTINGS_HELP } from './settings';
+import { readSettings } from './settings';
 import { createApp } from '../app';
 import { startHousekeeping } from '../housekeeping';
 import { listen } from '../listen';
@@ -44,25 +43,22 @@ async function serveUntilSignal(services: Services, address: { port: number; hos
   await Promise.all([server.stop(), stopHousekeeping()]);
 }
 
-export const serveCommand = new Command('serve')
-  .description('run the backend and the web app')
-  .addHelpText('after', SETTINGS_HELP)
-  .action(async () => {
-    const settings = readSettings();
-    const options = {
-      operatorKey: settings.GERLA_OPERATOR_KEY,
-      proxyHops: settings.GERLA_PROXY_HOPS,
-      logger: pino({ level: settings.GERLA_LOG_LEVEL, timestamp: stdTimeFunctions.isoTime }),
-      pushSender: settings.GERLA_PUSH_SENDER
-        ? await loadPushSender(settings.GERLA_PUSH_SENDER).catch(
-            blame('GERLA_PUSH_SENDER names a module that cannot be used'),
-          )
-        : undefined,
-    };
-    await withDatabase('DATABASE_URL', settings.DATABASE_URL, (db) =>
-      serveUntilSignal(createServices({ ...options, db }), { port: settings.PORT, host: settings.HOST }),
-    );
-    // A push sender's open connections would keep the process alive for ever.
-    await setTimeout(LAST_PUSHES_MS, null, { ref: false });
-    process.exit();
-  });
+export async function serve() {
+  const settings = readSettings();
+  const options = {
+    operatorKey: settings.GERLA_OPERATOR_KEY,
+    proxyHops: settings.GERLA_PROXY_HOPS,
+    logger: pino({ level: settings.GERLA_LOG_LEVEL, timestamp: stdTimeFunctions.isoTime }),
+    pushSender: settings.GERLA_PUSH_SENDER
+      ? await loadPushSender(settings.GERLA_PUSH_SENDER).catch(
+          blame('GERLA_PUSH_SENDER names a module that cannot be used'),
+        )
+      : undefined,
+  };
+  await withDatabase('DATABASE_URL', settings.DATABASE_URL, (db) =>
+    serveUntilSignal(createServices({ ...options, db }), { port: settings.PORT, host: settings.HOST }),
+  );
+  // A push sender's open connections would keep the process alive for ever.
+  await setTimeout(LAST_PUSHES_MS, null, { ref: false });
+  process.exit();
+}
