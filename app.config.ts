@@ -1,7 +1,8 @@
 // Lets this file import the catalogues and tokens, which are TypeScript.
 import 'tsx/cjs';
 
-import type { ExpoConfig } from 'expo/config';
+import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { AndroidConfig, type ConfigPlugin, withEntitlementsPlist, withPlugins } from 'expo/config-plugins';
 import mapValues from 'lodash/mapValues';
 
 import { common as de } from './locales/de/common';
@@ -27,7 +28,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   locales,
-  ios: { bundleIdentifier: IDENTIFIER, supportsTablet: true, config: { usesNonExemptEncryption: false } },
+  ios: { bundleIdentifier: IDENTIFIER, supportsTablet: true, config: { usesNonExemptEncryption: false }, infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } } },
   android: {
     package: IDENTIFIER,
     adaptiveIcon: {
@@ -62,4 +63,22 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
 };
 
-export default config;
+/** Without exact alarms, Android may hold a reminder back until the slot has begun. */
+const withNotifications: ConfigPlugin = (app) =>
+  withPlugins(app, [
+    ['expo-notifications', { icon: './assets/adaptive-foreground.png', color: lightColors.brand }],
+    [AndroidConfig.Permissions.withPermissions, ['android.permission.SCHEDULE_EXACT_ALARM']],
+  ]);
+
+/** expo-notifications asks for these just by being installed. */
+const withoutNotifications: ConfigPlugin = (app) =>
+  AndroidConfig.Permissions.withBlockedPermissions(
+    withEntitlementsPlist(app, (entitled) => {
+      delete entitled.modResults['aps-environment'];
+      return entitled;
+    }),
+    ['android.permission.POST_NOTIFICATIONS', 'android.permission.RECEIVE_BOOT_COMPLETED'],
+  );
+
+export default ({ config: base }: ConfigContext) =>
+  (process.env.GERLA_PUSH_CHANNEL ? withNotifications : withoutNotifications)({ ...base, ...config });

@@ -9,7 +9,7 @@ export const settings = {
     title: 'Default location',
     none: 'Not set',
     label: 'Location',
-    hint: 'Filled in for each new pick-up slot. Existing slots keep theirs.',
+    hint: 'New pick-up slots start with this location.',
     tooLong: 'Use at most {{max}} characters.',
     unreadable: 'This text has a character that cannot be saved. Please type it again.',
     saved: 'Location saved',
