@@ -113,7 +113,10 @@ test('a tap opens its record, also when it starts the app, and never another sit
 });
 
 test('toasts tell only what customers did since the start, once for a burst, under the toggles', async () => {
-  const push = () => act(async () => centre.deliver({ data: {} })).then(() => phone.wait());
+  function push() {
+    centre.deliver({ data: {} });
+    return phone.wait();
+  }
   const toast = () => screen.queryByRole('button', { name: /new reservation|cancelled a|cancellation/i });
   const [first, second, third] = await phone.shop.reserveMany(3);
   await open('/settings');

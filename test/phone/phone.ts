@@ -17,7 +17,9 @@ jest.setTimeout(300_000);
 const FRAME_MS = 20;
 
 /** Lets time pass on the phone and the backend, and the screens catch up. */
-const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+async function wait(ms = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+}
 
 /**
  * Gives each test of a file a wiped phone, a new backend and a seller with nothing yet.
