@@ -2,7 +2,7 @@ import which from 'which';
 
 /** From `CHROMIUM_PATH` or the PATH. Without either, Playwright takes its own download. */
 export const installedChromium = () =>
-  process.env.CHROMIUM_PATH ??
+  process.env.CHROMIUM_PATH ||
   ['chromium', 'chromium-browser', 'google-chrome']
     .map((name) => which.sync(name, { nothrow: true }))
     .find((found) => found !== null);

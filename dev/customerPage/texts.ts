@@ -26,15 +26,6 @@ const en = {
   samples: 'A code for every scan result',
   samplesHint: 'Scan one, or copy its code and enter it by hand in the scanner.',
   noSample: 'No reservation is in this state right now.',
-  verdict: {
-    valid: 'Valid',
-    not_confirmed: 'Not confirmed yet',
-    already_collected: 'Already collected',
-    cancelled: 'Cancelled',
-    no_show: 'No-show',
-    wrong_seller: 'Wrong seller',
-    unknown_code: 'Unknown code',
-  },
   problem: {
     no_items: 'Enter a quantity for at least one offer.',
     invalid_input: 'Check the name and the quantities.',
@@ -47,7 +38,7 @@ const en = {
   },
 };
 
-export type Texts = typeof en;
+type Texts = typeof en;
 export type Problem = keyof Texts['problem'];
 
 const de: Texts = {
@@ -77,15 +68,6 @@ const de: Texts = {
   samples: 'Ein Code für jedes Scan-Ergebnis',
   samplesHint: 'Scannen Sie einen Code, oder kopieren Sie ihn und geben Sie ihn im Scanner von Hand ein.',
   noSample: 'Zurzeit ist keine Reservation in diesem Zustand.',
-  verdict: {
-    valid: 'Gültig',
-    not_confirmed: 'Noch nicht bestätigt',
-    already_collected: 'Bereits abgeholt',
-    cancelled: 'Storniert',
-    no_show: 'Nicht abgeholt',
-    wrong_seller: 'Falscher Anbieter',
-    unknown_code: 'Unbekannter Code',
-  },
   problem: {
     no_items: 'Geben Sie bei mindestens einem Angebot eine Menge ein.',
     invalid_input: 'Prüfen Sie den Namen und die Mengen.',
@@ -124,15 +106,6 @@ const fr: Texts = {
   samples: 'Un code pour chaque résultat',
   samplesHint: 'Scannez un code, ou copiez-le et saisissez-le à la main dans le scanner.',
   noSample: 'Aucune réservation n’est dans cet état pour le moment.',
-  verdict: {
-    valid: 'Valable',
-    not_confirmed: 'Pas encore confirmée',
-    already_collected: 'Déjà retirée',
-    cancelled: 'Annulée',
-    no_show: 'Non retirée',
-    wrong_seller: 'Autre vendeur',
-    unknown_code: 'Code inconnu',
-  },
   problem: {
     no_items: 'Indiquez une quantité pour au moins une offre.',
     invalid_input: 'Vérifiez le nom et les quantités.',
@@ -171,15 +144,6 @@ const it: Texts = {
   samples: 'Un codice per ogni esito',
   samplesHint: 'Scansioni un codice, oppure lo copi e lo inserisca a mano nello scanner.',
   noSample: 'Al momento nessuna prenotazione è in questo stato.',
-  verdict: {
-    valid: 'Valida',
-    not_confirmed: 'Non ancora confermata',
-    already_collected: 'Già ritirata',
-    cancelled: 'Annullata',
-    no_show: 'Non ritirata',
-    wrong_seller: 'Altro venditore',
-    unknown_code: 'Codice sconosciuto',
-  },
   problem: {
     no_items: 'Indichi una quantità per almeno un’offerta.',
     invalid_input: 'Controlli il nome e le quantità.',

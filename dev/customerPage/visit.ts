@@ -19,7 +19,10 @@ export interface Visit extends ShopWindow {
   typed?: Record<string, string>;
 }
 
-export const wordsFor = (language: Language) => ({ ...texts[language], format: catalogues[language].format });
+export function wordsFor(language: Language) {
+  const { format, scanner } = catalogues[language];
+  return { ...texts[language], format, verdict: scanner.verdict };
+}
 
 export function describeSlot({ startsAt, endsAt, locationLabel }: PickupSlot, language: Language) {
   const day = zurichDay(startsAt);
