@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import { setInterval } from 'node:timers';
 
 export const ROOT = path.resolve(__dirname, '..');
 
