@@ -1,5 +1,5 @@
 import type { Reservation } from './schemas/reservation';
-import { hasEnded, type SlotTimes } from './slots';
+import { hasEnded, hasStarted, type SlotTimes } from './slots';
 import { zurichDay } from './zurichTime';
 
 /** What the seller takes for these reservations at the stall. */
@@ -9,8 +9,7 @@ export const dueRappen = (reservations: readonly Pick<Reservation, 'paymentState
     0,
   );
 
-export const isOngoing = (slot: SlotTimes, now: number) =>
-  Date.parse(slot.startsAt) <= now && !hasEnded(slot, now);
+export const isOngoing = (slot: SlotTimes, now: number) => hasStarted(slot, now) && !hasEnded(slot, now);
 
 /** A slot that runs past midnight stays today's until it ends. */
 export const isTodaysSlot = (slot: SlotTimes, now: number) =>

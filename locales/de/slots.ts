@@ -3,9 +3,9 @@ import type { slots as english } from '../en/slots';
 export const slots: typeof english = {
   new: 'Neues Fenster',
   countdown: {
-    days: 'öffnet in {{days}} T. {{hours}} Std.',
-    hours: 'öffnet in {{hours}} Std. {{minutes}} Min.',
-    minutes: 'öffnet in {{minutes}} Min. {{seconds}} s',
+    days: 'öffnet in {{days}} T {{hours}} h',
+    hours: 'öffnet in {{hours}} h {{minutes}} min',
+    minutes: 'öffnet in {{minutes}} min {{seconds}} s',
     ongoing: 'läuft',
     ended: 'beendet',
   },
@@ -61,6 +61,10 @@ export const slots: typeof english = {
       title: 'Noch keine Reservationen',
       message: 'Sie erscheinen hier, sobald jemand reserviert.',
       closed: 'Keine Reservationen',
+    },
+    state: {
+      open: 'Offen für Reservationen',
+      closed: 'Für Reservationen geschlossen',
     },
   },
   packing: {

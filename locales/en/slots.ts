@@ -60,6 +60,10 @@ export const slots = {
       message: 'They appear here as soon as customers reserve.',
       closed: 'No reservations',
     },
+    state: {
+      open: 'Open for bookings',
+      closed: 'Closed for bookings',
+    },
   },
   packing: {
     title: 'Packing list',

@@ -62,6 +62,10 @@ export const slots: typeof english = {
       message: 'Elles apparaissent ici dès que des clients réservent.',
       closed: 'Aucune réservation',
     },
+    state: {
+      open: 'Ouvert aux réservations',
+      closed: 'Fermé aux réservations',
+    },
   },
   packing: {
     title: 'Liste de préparation',

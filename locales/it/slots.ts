@@ -62,6 +62,10 @@ export const slots: typeof english = {
       message: 'Compaiono qui non appena i clienti prenotano.',
       closed: 'Nessuna prenotazione',
     },
+    state: {
+      open: 'Aperta alle prenotazioni',
+      closed: 'Chiusa alle prenotazioni',
+    },
   },
   packing: {
     title: 'Lista di preparazione',

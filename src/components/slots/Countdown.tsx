@@ -7,26 +7,14 @@ import { useClock } from '@/hooks/useClock';
 import { countdownTo } from '@domain/countdown';
 import type { SlotTimes } from '@domain/slots';
 
-interface CountdownProps {
-  slot: SlotTimes;
-  /** Shares its line with a control. */
-  compact?: boolean;
-}
-
 /** Reads the clock itself, so that a tick redraws nothing else. */
-export function Countdown({ slot, compact }: CountdownProps) {
+export function Countdown({ slot }: { slot: SlotTimes }) {
   const { t } = useTranslation();
   const narrow = useWindowDimensions().width < size.narrow;
   const countdown = useClock((now) => countdownTo(slot, now));
-  const oneWord = countdown.phase === 'ongoing' || countdown.phase === 'ended';
 
   return (
-    <Text
-      role="timer"
-      variant={(narrow || compact) && !oneWord ? 'heading' : 'title'}
-      tone="onDark"
-      style={styles.steadyDigits}
-    >
+    <Text role="timer" variant={narrow ? 'heading' : 'title'} tone="onDark" style={styles.steadyDigits}>
       {t(`slots.countdown.${countdown.phase}`, countdown)}
     </Text>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ToSyncBadge } from '@/components/reservations/ToSyncBadge';
+import { STEP_ICONS } from '@/components/reservations/stepIcons';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -10,11 +11,7 @@ import type { Move } from '@/hooks/reservations/useMoves';
 import { useFormat } from '@/hooks/useFormat';
 import { createStyles } from '@/hooks/useTheme';
 import type { Reservation } from '@domain/schemas/reservation';
-import { leadsTo } from '@domain/statusTable';
-
-import { STEP_ICONS } from './stepIcons';
-
-const USUAL_STEPS = ['confirmed', 'ready', 'collected'] as const;
+import { nextStep } from '@domain/statusTable';
 
 interface CustomerRowProps {
   reservation: Reservation;
@@ -29,7 +26,7 @@ export function CustomerRow({ reservation, packing, move }: CustomerRowProps) {
   const format = useFormat();
   const { id, code, customerName: name, status, totalRappen } = reservation;
   const items = reservation.items.map(format.item);
-  const step = USUAL_STEPS.find((to) => leadsTo(status, to));
+  const step = nextStep(status);
 
   return (
     <View style={styles.row}>

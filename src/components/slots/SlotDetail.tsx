@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -16,15 +16,13 @@ import { zurichDay } from '@domain/zurichTime';
 
 import { NoReservations } from './NoReservations';
 import { PackingTotals } from './PackingTotals';
+import { ReportButtons } from './ReportButtons';
 import { ReservationGroups } from './ReservationGroups';
 import { SlotHero } from './SlotHero';
 import { SlotMenu } from './SlotMenu';
 import { Takings } from './Takings';
 
 const VIEWS = ['reservations', 'packing', 'takings'] as const;
-
-// The reports bring the CSV writer and the phone number tables, which opening a slot must not wait for.
-const ReportButtons = lazy(async () => ({ default: (await import('./ReportButtons')).ReportButtons }));
 
 export function SlotDetail({ pickUp, firstView }: { pickUp: PickUp; firstView?: string }) {
   const { t } = useTranslation();
@@ -50,14 +48,7 @@ export function SlotDetail({ pickUp, firstView }: { pickUp: PickUp; firstView?: 
           <SlotMenu pickUp={pickUp} />
         </>
       }
-      footer={
-        view !== 'reservations' &&
-        hasReport && (
-          <Suspense fallback={<View style={styles.buttonRoom} />}>
-            <ReportButtons report={view} pickUp={pickUp} />
-          </Suspense>
-        )
-      }
+      footer={view !== 'reservations' && hasReport && <ReportButtons report={view} pickUp={pickUp} />}
     >
       <ReservationGroups
         slot={slot}
@@ -86,7 +77,6 @@ export function SlotDetail({ pickUp, firstView }: { pickUp: PickUp; firstView?: 
   );
 }
 
-const useStyles = createStyles(({ space, size }) => ({
+const useStyles = createStyles(({ space }) => ({
   header: { gap: space.md },
-  buttonRoom: { height: size.button },
 }));

@@ -24,16 +24,12 @@ export function SlotHero({ slot, reservations }: PickUp) {
   return (
     <HeroCard>
       <View style={styles.top}>
-        <View style={styles.countdown}>
-          <Countdown slot={slot} compact />
-        </View>
-        <View style={styles.state}>
-          {!ended && <SlotToggle onDark slot={slot} />}
-          <Text variant="label" tone="onDark">
-            {t(`slots.state.${ended ? 'closed' : slot.state}`)}
-          </Text>
-        </View>
+        <Text tone="onDark" style={styles.state}>
+          {t(`slots.detail.state.${ended ? 'closed' : slot.state}`)}
+        </Text>
+        {!ended && <SlotToggle onDark slot={slot} />}
       </View>
+      <Countdown slot={slot} />
       <SlotFacts slot={slot} reservations={reservations} />
       {!!slot.note && <Fact icon={StickyNote} text={slot.note} />}
       {toSync && (
@@ -45,9 +41,14 @@ export function SlotHero({ slot, reservations }: PickUp) {
   );
 }
 
-const useStyles = createStyles(({ colors, space, radius }) => ({
-  top: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginTop: -space.sm },
-  countdown: { flex: 1 },
-  state: { alignItems: 'center' },
+const useStyles = createStyles(({ colors, space, radius, size }) => ({
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: size.touch,
+    marginVertical: -space.sm,
+  },
+  state: { flex: 1 },
   badgeGround: { alignSelf: 'flex-start', borderRadius: radius.field, backgroundColor: colors.card },
 }));

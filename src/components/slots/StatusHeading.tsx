@@ -2,14 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { StatusBadge } from '@/components/reservations/StatusBadge';
+import { STEP_ICONS } from '@/components/reservations/stepIcons';
 import { Button } from '@/components/ui/Button';
 import type { Move } from '@/hooks/reservations/useMoves';
 import { useClock } from '@/hooks/useClock';
 import { createStyles } from '@/hooks/useTheme';
 import type { PickUp } from '@domain/pickUp';
 import { allowedMoves, type Status } from '@domain/statusTable';
-
-import { STEP_ICONS } from './stepIcons';
 
 /** Hand-overs happen one customer at a time. */
 const STEPS_FOR_ALL = ['confirmed', 'ready', 'no_show'] as const;

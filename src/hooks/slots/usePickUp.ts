@@ -1,23 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { useLanguage } from '@/hooks/useLanguage';
 import { useSlot, type Lookup } from '@/hooks/useRecord';
 import { useShop, useShopView } from '@/hooks/useShop';
 import { allPages } from '@/services/backend/allPages';
 import { reservationsBySlot } from '@/sync/lookups';
-import type { Language } from '@domain/languages';
 import type { PickUp } from '@domain/pickUp';
-import type { Reservation } from '@domain/schemas/reservation';
-
-function byCustomer(reservations: readonly Reservation[], language: Language) {
-  const names = new Intl.Collator(language);
-  return [...reservations].sort((one, other) => names.compare(one.customerName, other.customerName));
-}
+import { byCustomerName } from '@domain/pickUpOrder';
 
 /** A slot with its reservations by customer name: from the cache, or from the server if it is older. */
 export function usePickUp(slotId: string): Lookup<PickUp> {
   const { api, queries } = useShop();
-  const language = useLanguage();
   const slot = useSlot(slotId);
   const isCached = useShopView((view) => view.slots.has(slotId));
   const cached = useShopView((view) => reservationsBySlot(view.reservations).get(slotId));
@@ -32,7 +24,7 @@ export function usePickUp(slotId: string): Lookup<PickUp> {
   );
 
   const known = current ? data?.items.map(current) : (cached ?? []);
-  const reservations = known && byCustomer(known, language);
+  const reservations = known && byCustomerName(known);
   if (slot.state !== 'found') return slot;
   if (reservations) return { state: 'found', record: { slot: slot.record, reservations } };
   return isError ? { state: 'failed', retry: () => void refetch() } : { state: 'loading' };
