@@ -3,8 +3,6 @@ import { shareFile } from './shareFile';
 /** expo-print would print the app's own screen here, so the page gets a frame of its own. */
 export async function printPage(html: string) {
   const frame = document.createElement('iframe');
-  // Without `allow-scripts`, nothing in the page can run.
-  frame.sandbox.add('allow-same-origin', 'allow-modals');
   Object.assign(frame.style, { position: 'fixed', visibility: 'hidden' });
   frame.srcdoc = html;
   await new Promise((resolve) => {

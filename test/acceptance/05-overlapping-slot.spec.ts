@@ -19,5 +19,5 @@ test('Overlapping slot', async ({ page, shop, open, time, watchdog }) => {
   await field(page, 'Start time').fill('11');
   await expect(refusal).toBeHidden();
   await button(page, 'Save').click();
-  await expect(button(page, /^Sat 20.03.2027, 11:00–12:00/)).toBeVisible();
+  await expect(button(page, /^Sat 20.03.2027 11:00–12:00/)).toBeVisible();
 });

@@ -9,7 +9,7 @@ test('Close slot', async ({ page, shop, open }) => {
   await page.getByRole('switch', { checked: true }).click();
 
   await expect.poll(() => shop.slot(slot)).toMatchObject({ state: 'closed', booked: 3 });
-  await button(page, /3 of 20 places booked, closed/).click();
+  await button(page, /3 \/ 20 closed/).click();
   await expect(page.getByRole('heading', { name: 'confirmed · 3' })).toBeVisible();
   for (const reservation of reservations) {
     await expect(page.getByText(reservation.customerName)).toBeVisible();

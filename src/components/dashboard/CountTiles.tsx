@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { StatusBadge } from '@/components/reservations/StatusBadge';
+import { STATUS_TONES } from '@/components/reservations/StatusBadge';
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { size } from '@/constants/spacing';
 import { createStyles } from '@/hooks/useTheme';
 import { STATUSES, type Status } from '@domain/statusTable';
 import type { StatusCounts } from '@domain/tally';
@@ -13,15 +15,17 @@ import type { Day } from '@domain/zurichTime';
 function CountTile({ status, count, day }: { status: Status; count: number; day: Day }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const word = t(`format.status.${status}`);
 
   return (
     <Card
-      aria-label={t('dashboard.countToday', { count, status: t(`format.status.${status}`) })}
-      style={styles.tile}
+      aria-label={t('dashboard.countToday', { count, status: word })}
+      style={[styles.tile, width / fontScale < size.narrow && styles.half]}
       onPress={() => router.navigate({ pathname: '/reservations', params: { status, date: day } })}
     >
       <Text variant="title">{count}</Text>
-      <StatusBadge status={status} />
+      <Badge dot={false} tone={STATUS_TONES[status]} label={word} />
     </Card>
   );
 }
@@ -38,14 +42,14 @@ export function CountTiles({ counts, today }: { counts: StatusCounts; today: Day
 
 const useStyles = createStyles(({ space }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  // Three to a line, and fewer where a word needs the room.
   tile: {
     flexGrow: 1,
-    minWidth: '31%',
+    flexBasis: '30%',
     alignItems: 'center',
     gap: space.xxs,
     paddingHorizontal: space.xs,
     paddingTop: space.sm,
     paddingBottom: space.md,
   },
+  half: { flexBasis: '45%' },
 }));

@@ -15,12 +15,14 @@ import { nextStep } from '@domain/statusTable';
 
 interface CustomerRowProps {
   reservation: Reservation;
+  /** Names the row's place in its list. */
+  place: string;
   /** For filling the bag: an item to a line, and the code to write on it. */
   packing: boolean;
   move: Move;
 }
 
-export function CustomerRow({ reservation, packing, move }: CustomerRowProps) {
+export function CustomerRow({ reservation, place, packing, move }: CustomerRowProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
@@ -54,6 +56,8 @@ export function CustomerRow({ reservation, packing, move }: CustomerRowProps) {
       </Touchable>
       {step && (
         <IconButton
+          // A closing sheet gives the focus back, and a browser would scroll to wherever the row was recycled.
+          key={place}
           variant="tint"
           icon={STEP_ICONS[step]}
           label={t('slots.detail.stepFor', { step: t(`reservations.step.${step}`), name })}

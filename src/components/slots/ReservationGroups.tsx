@@ -24,7 +24,8 @@ function linesOf(reservations: readonly Reservation[]) {
     if (!group) return [];
     const customers = group.map((reservation, index): Line => ({
       kind: 'customer',
-      key: reservation.id,
+      // By place, so that after a step the keyboard's focus rests on the next customer in line.
+      key: `${status} ${index}`,
       reservation,
       first: index === 0,
       last: index === group.length - 1,
@@ -57,7 +58,7 @@ export function ReservationGroups({ slot, reservations, packing, header }: Reser
             <StatusHeading slot={slot} status={item.key} reservations={item.group} move={move} />
           ) : (
             <GroupItem first={item.first} last={item.last}>
-              <CustomerRow reservation={item.reservation} packing={packing} move={move} />
+              <CustomerRow place={item.key} reservation={item.reservation} packing={packing} move={move} />
             </GroupItem>
           )
         }

@@ -30,14 +30,9 @@ export function SlotCard({ slot, ended }: { slot: PickupSlot; ended: boolean }) 
 
   return (
     <View>
-      <Card
-        aria-label={[format.slot(slot), locationLabel, t('slots.booked', { booked, capacity }), state].join(
-          ', ',
-        )}
-        onPress={() => router.navigate(`/slots/${slot.id}`)}
-      >
+      <Card onPress={() => router.navigate(`/slots/${slot.id}`)}>
         <View style={[styles.top, !ended && styles.besideToggle]}>
-          <Tile tone={tone} style={styles.date}>
+          <Tile role="img" aria-label={format.day(day)} tone={tone} style={styles.date}>
             <Text variant="label" tone={tone}>
               {format.weekday(day)}
             </Text>

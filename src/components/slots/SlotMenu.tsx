@@ -13,6 +13,7 @@ import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCallOff } from '@/hooks/slots/useCallOff';
 import { useFormat } from '@/hooks/useFormat';
+import { oncePerTap } from '@/stores/tapGuard';
 import type { PickUp } from '@domain/pickUp';
 
 import { DeleteSlotSheet } from './DeleteSlotSheet';
@@ -31,6 +32,7 @@ export function SlotMenu({ pickUp, onDeleted }: SlotMenuProps) {
   const [shown, setShown] = useState<'menu' | 'delete' | null>(null);
   const callOff = useCallOff(pickUp);
   const close = () => setShown(null);
+  const askToDelete = () => oncePerTap(() => setShown('delete'));
 
   function leave() {
     close();
@@ -61,7 +63,7 @@ export function SlotMenu({ pickUp, onDeleted }: SlotMenuProps) {
             left={<Icon icon={Trash} tone="danger" />}
             title={t('slots.remove.confirm', { count: 1 })}
             subtitle={t('slots.actions.removeHint')}
-            onPress={() => setShown('delete')}
+            onPress={askToDelete}
           />
         </Group>
       </Sheet>
