@@ -1,9 +1,10 @@
 import type { PickupSlot } from './schemas/slot';
-import { sameTimeDaysLater } from './zurichTime';
+import { sameTimeDaysLater, toIso } from './zurichTime';
 
 export type SlotTimes = Pick<PickupSlot, 'startsAt' | 'endsAt'>;
 
-export const hasStarted = (slot: Pick<PickupSlot, 'startsAt'>, now: number) => Date.parse(slot.startsAt) <= now;
+export const hasStarted = (slot: Pick<PickupSlot, 'startsAt'>, now: number) =>
+  Date.parse(slot.startsAt) <= now;
 export const hasEnded = (slot: Pick<PickupSlot, 'endsAt'>, now: number) => Date.parse(slot.endsAt) <= now;
 
 /** A slot that has ended is closed, whatever its toggle last said. */
@@ -20,8 +21,11 @@ export const overlaps = (one: SlotTimes, other: SlotTimes) =>
 
 /** The times of a weekly series. `weeks` counts the first slot too. */
 export function weeklyTimes(first: SlotTimes, weeks: number): SlotTimes[] {
-  return Array.from({ length: weeks }, (_, week) => ({
-    startsAt: sameTimeDaysLater(first.startsAt, week * 7),
-    endsAt: sameTimeDaysLater(first.endsAt, week * 7),
-  }));
+  const duration = Date.parse(first.endsAt) - Date.parse(first.startsAt);
+  return Array.from({ length: weeks }, (_, week) => {
+    const startsAt = sameTimeDaysLater(first.startsAt, week * 7);
+    const times = { startsAt, endsAt: sameTimeDaysLater(first.endsAt, week * 7) };
+    // A start in the hour that spring skips moves on, and can overtake the end.
+    return endsAfterStart(times) ? times : { startsAt, endsAt: toIso(Date.parse(startsAt) + duration) };
+  });
 }

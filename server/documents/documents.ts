@@ -1,5 +1,7 @@
+import { documentFileName } from '@domain/documents';
 import type { SellerDocument } from '@domain/schemas/document';
 import type { Paging } from '@domain/schemas/page';
+import { catalogues } from '@locales/catalogues';
 
 import { checkLink, type Link, signedFileUrl, type Signer } from './links';
 import { readInstallation } from '../db/installation';
@@ -36,12 +38,16 @@ export async function requireDocument(scope: Scope, id: string): Promise<SellerD
 }
 
 export async function followLink({ db, now }: Services, link: Link) {
-  checkLink(link, await signerOf({ db, now: now() }));
-  const { pdf, type, periodStart, periodEnd } = await db
+  const signer = await signerOf({ db, now: now() });
+  checkLink(link, signer);
+  const { pdf, shopName, language, ...row } = await db
     .selectFrom('documents')
     .innerJoin('documentFiles', 'documentFiles.id', 'documents.id')
-    .select(['pdf', 'type', 'periodStart', 'periodEnd'])
+    .innerJoin('sellers', 'sellers.id', 'documents.sellerId')
+    .selectAll('documents')
+    .select(['pdf', 'shopName', 'language'])
     .where('documents.id', '=', link.id)
     .executeTakeFirstOrThrow(() => notFound('document'));
-  return { pdf, name: `Gerla_${type}_${periodStart}_${periodEnd}.pdf` };
+  const type = catalogues[language].documents.type[row.type];
+  return { pdf, name: documentFileName(toDocument(row, signer), { type, shop: shopName }) };
 }

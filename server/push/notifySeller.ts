@@ -5,17 +5,12 @@ import { formatChf } from '@domain/money';
 import type { Reservation } from '@domain/schemas/reservation';
 import type { PickupSlot } from '@domain/schemas/slot';
 import { formatDay, zurichDay, zurichTime } from '@domain/zurichTime';
-import { push as de } from '@locales/de/push';
-import { push as en } from '@locales/en/push';
-import { push as fr } from '@locales/fr/push';
-import { push as it } from '@locales/it/push';
+import { catalogues } from '@locales/catalogues';
 
 import type { PushMessage, PushSender } from './pushSender';
 import type { Write } from '../db/write';
 import type { Services } from '../services';
 import { requireSlot } from '../slots/slots';
-
-const TEXTS = { de, en, fr, it };
 
 const TOGGLES = {
   new_reservation: 'notifyNewReservation',
@@ -32,7 +27,7 @@ function compose(
   slot: PickupSlot,
   language: Language,
 ): Omit<PushMessage, 'token'> {
-  const { title, body } = TEXTS[language][kind];
+  const { title, body } = catalogues[language].push[kind];
   const values: Record<string, string> = {
     name: reservation.customerName,
     total: formatChf(reservation.totalRappen, language),

@@ -27,6 +27,11 @@ test('twelve Saturdays are planned in one step, as one open series', async () =>
   expect(await shop.list('/slots')).toEqual(body.items);
 });
 
+test('a repeat that starts in the hour that spring skips keeps its length', async () => {
+  const { body } = await shop.planSlots({ ...on('2027-03-21', '02:30', '03:15'), repeatWeeks: 2 });
+  expect(body.items[1]).toMatchObject(on('2027-03-28', '03:30', '04:15'));
+});
+
 test('an overlap in any week refuses the whole series and names the slot in the way', async () => {
   const inTheWay = await shop.addSlot(on('2027-03-20', '09:00', '11:00'));
   const { body } = await shop.planSlots({ ...saturday('10:00', '12:00'), repeatWeeks: 4 });
