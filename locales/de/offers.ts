@@ -140,6 +140,7 @@ export const offers: typeof english = {
     remove: 'Entfernen',
     previous: 'Vorheriges Foto',
     next: 'Nächstes Foto',
+    addHint: 'Bis zu {{max}} Fotos. Das erste ist das Titelbild.',
     dragHint: 'Zum Ordnen ziehen, zum Ansehen tippen.',
     refused_one: '{{count}} Foto wurde nicht hinzugefügt',
     refused_other: '{{count}} Fotos wurden nicht hinzugefügt',

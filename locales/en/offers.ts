@@ -137,6 +137,7 @@ export const offers = {
     remove: 'Remove',
     previous: 'Previous photo',
     next: 'Next photo',
+    addHint: 'Add up to {{max}} photos. The first is the cover.',
     dragHint: 'Drag to reorder, tap to view.',
     refused_one: '{{count}} photo was not added',
     refused_other: '{{count}} photos were not added',

@@ -140,6 +140,7 @@ export const offers: typeof english = {
     remove: 'Retirer',
     previous: 'Photo précédente',
     next: 'Photo suivante',
+    addHint: 'Jusqu’à {{max}} photos. La première est la principale.',
     dragHint: 'Glissez pour ordonner, touchez pour voir.',
     refused_one: '{{count}} photo n’a pas été ajoutée',
     refused_other: '{{count}} photos n’ont pas été ajoutées',

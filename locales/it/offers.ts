@@ -139,6 +139,7 @@ export const offers: typeof english = {
     remove: 'Rimuovi',
     previous: 'Foto precedente',
     next: 'Foto successiva',
+    addHint: 'Fino a {{max}} foto. La prima è la copertina.',
     dragHint: 'Trascini per ordinare, tocchi per vedere.',
     refused_one: '{{count}} foto non è stata aggiunta',
     refused_other: '{{count}} foto non sono state aggiunte',

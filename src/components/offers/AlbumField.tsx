@@ -59,9 +59,11 @@ export function AlbumField({ album }: { album: Album }) {
           </View>
         )}
       </View>
-      {count > 1 && (
+      {count !== 1 && (
         <Text variant="caption" tone="muted" style={styles.hint}>
-          {t('offers.photos.dragHint')}
+          {count > 1
+            ? t('offers.photos.dragHint')
+            : t('offers.photos.addHint', { max: LIMITS.photosPerOffer })}
         </Text>
       )}
       <AlbumProblems album={album} />

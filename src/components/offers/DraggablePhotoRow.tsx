@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import DraggableFlatList, { ScaleDecorator } from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -11,6 +12,25 @@ import { DRAG_DISTANCE, PhotoTile } from './PhotoTile';
 const LIFTED_SCALE = 1.07;
 
 export function DraggablePhotoRow({ photos, side, onOpen, onArrange }: PhotoRowProps) {
+  const dragging = useRef(false);
+
+  function lift() {
+    dragging.current = true;
+    haptics.tap();
+  }
+
+  function drop(ids: string[]) {
+    onArrange(ids);
+    // A browser ends a mouse's drag with a click, which must not open a photo.
+    setTimeout(() => {
+      dragging.current = false;
+    });
+  }
+
+  function open(index: number) {
+    if (!dragging.current) onOpen(index);
+  }
+
   return (
     <GestureHandlerRootView style={styles.root}>
       <DraggableFlatList
@@ -23,13 +43,13 @@ export function DraggablePhotoRow({ photos, side, onOpen, onArrange }: PhotoRowP
         contentContainerStyle={styles.content}
         data={photos}
         keyExtractor={({ id }) => id}
-        onDragBegin={haptics.tap}
-        onDragEnd={({ data }) => onArrange(data.map(({ id }) => id))}
+        onDragBegin={lift}
+        onDragEnd={({ data }) => drop(data.map(({ id }) => id))}
         renderItem={({ item, drag }) => {
           const index = photos.indexOf(item);
           return (
             <ScaleDecorator activeScale={LIFTED_SCALE}>
-              <PhotoTile photo={item} index={index} side={side} onPress={() => onOpen(index)} onDrag={drag} />
+              <PhotoTile photo={item} index={index} side={side} onPress={() => open(index)} onDrag={drag} />
             </ScaleDecorator>
           );
         }}

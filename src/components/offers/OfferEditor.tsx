@@ -75,6 +75,7 @@ export function OfferEditor({ opening }: { opening: Opening }) {
           offer={offer}
           onClose={() => setChoosingAction(false)}
           onDeleted={() => {
+            setChoosingAction(false);
             editor.discard();
             editor.finish(t('offers.delete.done'));
           }}

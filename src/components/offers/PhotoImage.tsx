@@ -24,7 +24,7 @@ export function PhotoImage({ photo: { id, arrived, preview }, whole, onLoad }: P
   return (
     <Image
       key={String(loadAgain)}
-      alt=""
+      accessibilityLabel=""
       source={uri ? { uri } : null}
       placeholder={whole && thumbnail ? { uri: thumbnail } : null}
       placeholderContentFit="contain"

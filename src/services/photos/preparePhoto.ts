@@ -15,7 +15,7 @@ export async function preparePhoto({ uri, mimeType = '' }: PhotoSource): Promise
   // Android's JPEG turns transparency black. WebP keeps it for the server, which lays it on white.
   const format = MAY_BE_TRANSPARENT.test(mimeType) ? SaveFormat.WEBP : SaveFormat.JPEG;
   const context = ImageManipulator.manipulate(await onThisPhone(uri));
-  // The garbage collector cannot see how large these are: 200 MB for 48 megapixels.
+  // 48 megapixels take 200 MB, too much to leave to the garbage collector while the next photo waits.
   const held: { release(): void }[] = [context];
   try {
     // Measured once it is upright, since a picker may report the sides as they are stored.

@@ -4,6 +4,7 @@ import isEqual from 'lodash/isEqual';
 import { formOf, type OfferForm, type OfferValues } from '@domain/offerForm';
 import type { Offer } from '@domain/schemas/offer';
 
+import { createLane } from '../lane';
 import type { Shop } from '../shop';
 import type { Draft } from './drafts';
 import { sendOffer, withStockOf } from './sendOffer';
@@ -14,6 +15,7 @@ const holdsWork = ({ form, base, unanswered }: Draft) =>
 /** One visit to the editor. Its draft is stored for as long as it holds unsaved work. */
 export function startEditing(shop: Shop, opening: Draft) {
   const { api, drafts, uploads, photoFiles, newId } = shop;
+  const inTurn = createLane();
   let draft = opening;
   let ended = false;
 
@@ -25,6 +27,23 @@ export function startEditing(shop: Shop, opening: Draft) {
   async function end() {
     ended = true;
     await drafts.remove(draft.id);
+  }
+
+  async function save(values: OfferValues) {
+    const { id, base, unanswered, addedPhotoIds } = draft;
+    // A phone with no room for a draft can still publish.
+    const remember = (attempts: Draft['unanswered']) =>
+      change({ unanswered: attempts }).catch(() => undefined);
+    await sendOffer(shop, { id, base, unanswered, values, remember });
+
+    const announced = [base, ...unanswered.map(({ edit }) => edit)].flatMap((sent) => sent?.photoIds ?? []);
+    const removed = difference([...new Set(announced)], values.photoIds);
+    await Promise.all(removed.map((photoId) => api.deletePhoto(id, photoId, newId())));
+    await uploads.remove(removed);
+    await uploads.add(id, addedPhotoIds);
+    draft = { ...draft, addedPhotoIds: [] };
+    await end();
+    await shop.refresh();
   }
 
   return {
@@ -54,26 +73,12 @@ export function startEditing(shop: Shop, opening: Draft) {
     },
 
     /** Resolves once the server has the offer. Its new photos follow in the background. */
-    async save(values: OfferValues) {
-      const { id, base, unanswered, addedPhotoIds } = draft;
-      // A phone with no room for a draft can still publish.
-      const remember = (attempts: Draft['unanswered']) =>
-        change({ unanswered: attempts }).catch(() => undefined);
-      await sendOffer(shop, { id, base, unanswered, values, remember });
-
-      const announced = [base, ...unanswered.map(({ edit }) => edit)].flatMap((sent) => sent?.photoIds ?? []);
-      const removed = difference([...new Set(announced)], values.photoIds);
-      await Promise.all(removed.map((photoId) => api.deletePhoto(id, photoId, newId())));
-      await uploads.remove(removed);
-      await uploads.add(id, addedPhotoIds);
-      draft = { ...draft, addedPhotoIds: [] };
-      await end();
-      await shop.refresh();
-    },
+    save: (values: OfferValues) => inTurn(() => save(values)),
 
     async discard() {
       await end();
-      await Promise.all(draft.addedPhotoIds.map(photoFiles.remove));
+      // A save that is still under way may yet need the files.
+      await inTurn(() => Promise.all(draft.addedPhotoIds.map(photoFiles.remove)));
     },
   };
 }
