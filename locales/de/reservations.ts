@@ -70,7 +70,7 @@ export const reservations: typeof english = {
   reason: {
     label: 'Grund',
     common: 'Häufige Gründe',
-    placeholder: 'Oben wählen oder selbst schreiben',
+    placeholder: 'Wählen oder schreiben',
     missing: 'Wählen oder schreiben Sie einen Grund.',
     customerAsked: 'Kundenwunsch',
     soldOut: 'Ausverkauft',

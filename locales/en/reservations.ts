@@ -68,7 +68,7 @@ export const reservations = {
   reason: {
     label: 'Reason',
     common: 'Common causes',
-    placeholder: 'Choose above, or write your own',
+    placeholder: 'Choose or write your own',
     missing: 'Choose or write a reason.',
     customerAsked: 'Customer’s request',
     soldOut: 'Sold out',

@@ -70,7 +70,7 @@ export const reservations: typeof english = {
   reason: {
     label: 'Motif',
     common: 'Causes fréquentes',
-    placeholder: 'Choisissez ou écrivez le vôtre',
+    placeholder: 'Choisissez ou écrivez',
     missing: 'Choisissez ou écrivez un motif.',
     customerAsked: 'Demande du client',
     soldOut: 'Épuisé',

@@ -70,7 +70,7 @@ export const reservations: typeof english = {
   reason: {
     label: 'Motivo',
     common: 'Cause frequenti',
-    placeholder: 'Scelga sopra o scriva il suo',
+    placeholder: 'Scelga o scriva',
     missing: 'Scelga o scriva un motivo.',
     customerAsked: 'Richiesta del cliente',
     soldOut: 'Esaurito',

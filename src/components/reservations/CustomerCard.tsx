@@ -10,6 +10,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useSlot } from '@/hooks/useRecord';
 import { formatPhone } from '@domain/phone';
 import type { Reservation } from '@domain/schemas/reservation';
+import { zurichDay } from '@domain/zurichTime';
 
 import { CallButton } from './CallButton';
 
@@ -29,8 +30,8 @@ export function CustomerCard({ reservation }: { reservation: Reservation }) {
       />
       <Row
         left={<Icon icon={CalendarClock} />}
-        title={slot ? format.slot(slot) : t('reservations.slot')}
-        subtitle={slot?.locationLabel}
+        title={slot ? format.longDay(zurichDay(slot.startsAt)) : t('reservations.slot')}
+        subtitle={slot && `${format.hours(slot)} · ${slot.locationLabel}`}
         onPress={() => router.navigate(`/slots/${slotId}`)}
       />
     </Group>

@@ -16,7 +16,7 @@ export function Viewfinder({ aiming }: { aiming: boolean }) {
   const { collected, expected } = handOverProgress(ofOngoingSlot ?? ofDay);
 
   return (
-    <View style={styles.room}>
+    <View style={[styles.room, aiming && styles.centred]}>
       {aiming && <View style={styles.frame} />}
       {(aiming || expected > 0) && (
         <View style={styles.note}>
@@ -33,11 +33,10 @@ const useStyles = createStyles(({ colors, space, radius, shadow }) => ({
   room: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.md,
     paddingHorizontal: space.edge,
     overflow: 'hidden',
   },
+  centred: { justifyContent: 'center', paddingVertical: space.md },
   frame: {
     flexShrink: 1,
     width: FRAME_SIDE,
@@ -48,9 +47,10 @@ const useStyles = createStyles(({ colors, space, radius, shadow }) => ({
     ...shadow.floating,
   },
   note: {
+    marginTop: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     borderRadius: radius.card,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.navy,
   },
 }));

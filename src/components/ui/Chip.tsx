@@ -1,8 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { use, useEffect, useRef } from 'react';
+import type { View } from 'react-native';
 import { Chip as PaperChip } from 'react-native-paper';
 
 import { createStyles } from '@/hooks/useTheme';
 
+import { RevealChipContext } from './ChipRow';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 import { usePaperTheme } from './usePaperTheme';
@@ -21,8 +24,17 @@ interface ChipProps {
 export function Chip({ label, selected = false, role = 'radio', icon, ...rest }: ChipProps) {
   const styles = useStyles();
   const paperTheme = usePaperTheme();
+  const chip = useRef<View>(null);
+  const reveal = use(RevealChipContext);
+
+  // Counts that arrive later widen the labels.
+  useEffect(() => {
+    if (selected && chip.current) reveal?.(chip.current);
+  }, [selected, label, reveal]);
+
   return (
     <Touchable
+      ref={chip}
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : selected}

@@ -1,7 +1,11 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { createContext, useRef, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
+import { size } from '@/constants/spacing';
 import { createStyles } from '@/hooks/useTheme';
+
+/** A selected chip asks its row to bring it into view. */
+export const RevealChipContext = createContext<((chip: View) => void) | null>(null);
 
 interface ChipRowProps {
   /** What the chips choose, for screen readers. */
@@ -13,8 +17,17 @@ interface ChipRowProps {
 
 export function ChipRow({ label, wrap, children }: ChipRowProps) {
   const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  const row = useRef<View>(null);
+  const room = Math.min(useWindowDimensions().width, size.content);
+
+  function reveal(chip: View) {
+    if (!row.current) return;
+    chip.measureLayout(row.current, (left, _top, width) => scroller.current?.scrollTo({ x: left - (room - width) / 2 }));
+  }
+
   const chips = (
-    <View role="radiogroup" aria-label={label} style={[styles.chips, wrap ? styles.wrapped : styles.inset]}>
+    <View ref={row} collapsable={false} role="radiogroup" aria-label={label} style={[styles.chips, wrap ? styles.wrapped : styles.inset]}>
       {children}
     </View>
   );
@@ -22,12 +35,13 @@ export function ChipRow({ label, wrap, children }: ChipRowProps) {
 
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
     >
-      {chips}
+      <RevealChipContext value={reveal}>{chips}</RevealChipContext>
     </ScrollView>
   );
 }

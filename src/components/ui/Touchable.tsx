@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from 'react';
-import { Animated, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useState, type ReactNode, type Ref } from 'react';
+import { Animated, Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 
 import { motion, opacity } from '@/constants/spacing';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
