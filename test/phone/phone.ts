@@ -5,6 +5,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import { account } from '@/stores/account';
 import { usePreferences } from '@/stores/preferences';
 import { usePushPermission } from '@/stores/push';
+import { useTapGuard } from '@/stores/tapGuard';
 import { useToasts } from '@/stores/toasts';
 import type { Marketplace } from '@dev/marketplace/marketplace';
 import type { Shop } from '@dev/marketplace/shop';
