@@ -80,6 +80,7 @@ export const reservations: typeof english = {
   call: '{{name}} anrufen',
   cannotCall: 'Dieses Gerät kann nicht anrufen. Die Nummer lautet {{phone}}.',
   search: 'Code oder Name',
+  searchShort: 'Code, Name',
   statusFilter: 'Status',
   date: {
     short: 'Datum',

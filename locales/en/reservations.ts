@@ -78,6 +78,7 @@ export const reservations = {
   call: 'Call {{name}}',
   cannotCall: 'This device cannot make calls. The number is {{phone}}.',
   search: 'Code or name',
+  searchShort: 'Code or name',
   statusFilter: 'Status',
   date: {
     short: 'Date',

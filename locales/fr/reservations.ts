@@ -80,6 +80,7 @@ export const reservations: typeof english = {
   call: 'Appeler {{name}}',
   cannotCall: 'Cet appareil ne peut pas appeler. Le numéro est le {{phone}}.',
   search: 'Code ou nom',
+  searchShort: 'Code, nom',
   statusFilter: 'Statut',
   date: {
     short: 'Date',

@@ -80,6 +80,7 @@ export const reservations: typeof english = {
   call: 'Chiama {{name}}',
   cannotCall: 'Questo dispositivo non può chiamare. Il numero è {{phone}}.',
   search: 'Codice o nome',
+  searchShort: 'Codice, nome',
   statusFilter: 'Stato',
   date: {
     short: 'Data',

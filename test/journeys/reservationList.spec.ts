@@ -56,7 +56,12 @@ test('rows come nearest pick-up first, and filters live in the URL', async ({ pa
   await expect(rowOf(page, 'Nora New')).toBeVisible();
 });
 
-test('older history comes from the server, and says when it cannot', async ({ page, shop, open, switches }) => {
+test('older history comes from the server, and says when it cannot', async ({
+  page,
+  shop,
+  open,
+  switches,
+}) => {
   await shop.reserve({ customerName: 'Nora New' });
   const lastMonth = await shop.addSlot({ startsInMinutes: -30 * DAY });
   await shop.reserveMany(100, { slot: lastMonth });

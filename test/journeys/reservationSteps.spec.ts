@@ -27,7 +27,9 @@ test('a quick step can be undone, and a double tap takes only one', async ({ pag
   await page.getByRole('radio', { name: 'Pending 2' }).click();
   await expect(page).toHaveURL(/status=pending/);
   expect(await shop.reservation(ana)).toMatchObject({ status: 'pending' });
-  await doubleTap(page, button(rowOf(page, ana.code), 'Confirm'), () => expect(rowOf(page, ana.code)).toBeHidden());
+  await doubleTap(page, button(rowOf(page, ana.code), 'Confirm'), () =>
+    expect(rowOf(page, ana.code)).toBeHidden(),
+  );
   await time.advance(5000);
   await expectOnServer(shop, ana, 'confirmed');
   await expect(button(page, 'Undo')).toBeHidden();
@@ -59,7 +61,11 @@ test('a selection takes one step together, and says which rows stay', async ({ p
   await expectOnServer(shop, ready, 'ready');
 });
 
-test('the detail adds up, and collecting by hand names the amount and the other day', async ({ page, shop, open }) => {
+test('the detail adds up, and collecting by hand names the amount and the other day', async ({
+  page,
+  shop,
+  open,
+}) => {
   const offer = await shop.addOffer({ name: 'Alp cheese', unit: 'kg', priceRappen: 3250 });
   const slot = await shop.addSlot({ startsAt: '2027-03-20T08:00:00Z' });
   const reservation = await shop.reserve({ slot, offer, quantity: 0.35, customerPhone: '+41791234567' });
@@ -108,7 +114,8 @@ test('the core job works by keyboard alone', async ({ page, shop, open, time }) 
   }
 
   await open('/reservations');
-  for (const step of ['Confirm', 'Mark ready', 'Mark collected']) await press(button(rowOf(page, byHand.code), step));
+  for (const step of ['Confirm', 'Mark ready', 'Mark collected'])
+    await press(button(rowOf(page, byHand.code), step));
   await press(button(page, 'Confirm hand-over'));
   await expectOnServer(shop, byHand, 'collected');
 

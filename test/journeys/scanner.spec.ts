@@ -1,12 +1,24 @@
 import { expect, test } from '@test/support/fixtures';
-import { button, expectAccessibleInBothThemes, expectOnServer, expectVerdict, scanCard } from '@test/support/reservations';
+import {
+  button,
+  expectAccessibleInBothThemes,
+  expectOnServer,
+  expectVerdict,
+  scanCard,
+} from '@test/support/reservations';
 
 test.beforeEach(({ time }) => time.set('2027-03-13T07:00:00Z'));
 
 test('every verdict has its card', async ({ page, shop, marketplace, open, camera }) => {
-  const pending = await shop.reserve({ slot: await shop.addSlot({ startsAt: '2027-03-20T08:00:00Z' }), paymentState: 'paid' });
+  const pending = await shop.reserve({
+    slot: await shop.addSlot({ startsAt: '2027-03-20T08:00:00Z' }),
+    paymentState: 'paid',
+  });
   const cancelled = await shop.customerCancels(await shop.reserve(), 'Down with flu');
-  const noShow = await shop.reserve({ slot: await shop.addSlot({ startsAt: '2027-03-12T08:00:00Z' }), status: 'no_show' });
+  const noShow = await shop.reserve({
+    slot: await shop.addSlot({ startsAt: '2027-03-12T08:00:00Z' }),
+    status: 'no_show',
+  });
   const neighbours = await (await marketplace.addSeller()).reserve({ customerName: 'Nina Neighbour' });
   const sent = [];
   page.on('request', (request) => sent.push(request.postData()));
@@ -40,7 +52,12 @@ test('every verdict has its card', async ({ page, shop, marketplace, open, camer
   await expectAccessibleInBothThemes(page);
 });
 
-test('in a queue, no code takes the card from the customer being served', async ({ page, shop, open, camera }) => {
+test('in a queue, no code takes the card from the customer being served', async ({
+  page,
+  shop,
+  open,
+  camera,
+}) => {
   const first = await shop.reserve({ customerName: 'Ana First', status: 'ready' });
   const second = await shop.reserve({ customerName: 'Beat Second', status: 'ready' });
   await camera.show(first.qrToken);
@@ -60,7 +77,14 @@ test('in a queue, no code takes the card from the customer being served', async 
   await expect(page.getByText('2 of 2 collected')).toBeVisible();
 });
 
-test('without an answer the cache decides, and the card stays live', async ({ page, shop, open, camera, switches, time }) => {
+test('without an answer the cache decides, and the card stays live', async ({
+  page,
+  shop,
+  open,
+  camera,
+  switches,
+  time,
+}) => {
   const [kept, givenUp] = await shop.reserveMany(2, { status: 'confirmed' });
   await open('/scan');
   await expect(page.getByText('0 of 2 collected')).toBeVisible();
@@ -90,7 +114,11 @@ test('without an answer the cache decides, and the card stays live', async ({ pa
 test('with the camera denied, a typed code or a name finds the customer', async ({ page, shop, open }) => {
   await shop.reserve({ customerName: 'Urs Schmidli', status: 'ready' });
   const vreni = await shop.reserve({ customerName: 'Vreni Schmidli', status: 'ready' });
-  const { code } = await shop.reserve({ customerName: 'Tom Schmidli', slot: await shop.addSlot(), status: 'ready' });
+  const { code } = await shop.reserve({
+    customerName: 'Tom Schmidli',
+    slot: await shop.addSlot(),
+    status: 'ready',
+  });
   const field = page.getByRole('textbox', { name: 'Code or name' });
   const enter = (text) => field.fill(text).then(() => field.press('Enter'));
   await open('/scan');

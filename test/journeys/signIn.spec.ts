@@ -28,7 +28,10 @@ test('each reason for not getting in has its own message', async ({ page, shop, 
   await expect(page.getByRole('heading', { name: shop.seller.shopName })).toBeVisible();
 });
 
-test('a link opened while signed out resumes after signing in, which lasts a restart', async ({ page, shop }) => {
+test('a link opened while signed out resumes after signing in, which lasts a restart', async ({
+  page,
+  shop,
+}) => {
   const { id, code } = await shop.reserve();
   await page.goto(`/reservations/${id}`);
   await submitSignIn(page, shop);

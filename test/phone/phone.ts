@@ -65,7 +65,7 @@ export function phoneForEachTest() {
     await phone.quit();
     await network.backend.close();
     jest.clearAllTimers();
-    for (const store of [usePreferences, usePushPermission, useToasts])
+    for (const store of [usePreferences, usePushPermission, useTapGuard, useToasts])
       store.setState(store.getInitialState());
     await AsyncStorage.clear();
     jest.requireMock('expo-secure-store').keychain.clear();

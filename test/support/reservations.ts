@@ -5,7 +5,8 @@ import type { Status } from '@domain/statusTable';
 
 import { expectAccessible } from './accessibility';
 
-export const button = (within: Page | Locator, name: string) => within.getByRole('button', { name, exact: true });
+export const button = (within: Page | Locator, name: string) =>
+  within.getByRole('button', { name, exact: true });
 
 export const rowOf = (page: Page, text: string) => page.getByRole('article').filter({ hasText: text });
 

@@ -27,6 +27,7 @@ export function ListFilters({ filter: { status, date, typed, type, change }, cou
       <View style={styles.row}>
         <SearchField
           label={t('reservations.search')}
+          placeholder={t('reservations.searchShort')}
           maxLength={LIMITS.search}
           value={typed}
           onChangeText={type}

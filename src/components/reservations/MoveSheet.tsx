@@ -32,10 +32,10 @@ function FinalStep({ reservations, to, confirm, close }: MoveQuestion) {
       title={count > 0 ? t(`reservations.ask.${to}`, { count }) : t('reservations.ask.nothing')}
       onClose={close}
     >
+      {count > 0 && <CustomerNames reservations={movable} />}
       <StayingNote reservations={staying} to={to} />
       {count > 0 && (
         <>
-          <CustomerNames reservations={movable} />
           {to === 'collected' && <OtherDayWarning reservations={movable} />}
           {to === 'collected' && <AmountDue reservations={movable} />}
           {to === 'no_show' && <Callout tone="warning" message={t('reservations.otherPhone')} />}

@@ -8,7 +8,7 @@ import type { Move } from '@/hooks/reservations/useMoves';
 import type { Selection } from '@/hooks/reservations/useSelection';
 import { createStyles } from '@/hooks/useTheme';
 import type { Reservation } from '@domain/schemas/reservation';
-import { STATUSES, type Step } from '@domain/statusTable';
+import { isFinal, STATUSES, type Step } from '@domain/statusTable';
 
 const STEPS = STATUSES.filter((status) => status !== 'pending');
 
@@ -70,7 +70,7 @@ function StepForMany({ chosen, to, onMove }: StepForManyProps) {
       compact
       variant={to === 'cancelled' ? 'danger' : 'tint'}
       label={`${t(`reservations.step.${to}`)} · ${movable.length}`}
-      onPress={() => onMove([...movable, ...staying])}
+      onPress={() => onMove([...movable, ...staying.filter(({ status }) => !isFinal(status))])}
       style={styles.grow}
     />
   );

@@ -23,11 +23,19 @@ export function ChipRow({ label, wrap, children }: ChipRowProps) {
 
   function reveal(chip: View) {
     if (!row.current) return;
-    chip.measureLayout(row.current, (left, _top, width) => scroller.current?.scrollTo({ x: left - (room - width) / 2 }));
+    chip.measureLayout(row.current, (left, _top, width) =>
+      scroller.current?.scrollTo({ x: left - (room - width) / 2 }),
+    );
   }
 
   const chips = (
-    <View ref={row} collapsable={false} role="radiogroup" aria-label={label} style={[styles.chips, wrap ? styles.wrapped : styles.inset]}>
+    <View
+      ref={row}
+      collapsable={false}
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.chips, wrap ? styles.wrapped : styles.inset]}
+    >
       {children}
     </View>
   );

@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
+import { ListCell } from './ListCell';
 import { PullToRefresh } from './PullToRefresh';
 import { useBodyStyles } from './useBodyStyles';
 
@@ -36,6 +37,7 @@ export function List<Item>({ onRefresh, header, empty, flush, ...rest }: ListPro
         maintainVisibleContentPosition={FROM_THE_TOP}
         contentContainerStyle={{ ...styles.content, ...styles.grow }}
         refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+        CellRendererComponent={ListCell}
         ItemSeparatorComponent={flush ? undefined : Gap}
         ListHeaderComponent={header}
         ListEmptyComponent={<View style={styles.grow}>{empty}</View>}

@@ -1,5 +1,12 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { Animated, Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import {
+  Animated,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 
 import { motion, opacity } from '@/constants/spacing';
 import { useReducedMotion } from '@/hooks/useReducedMotion';

@@ -7,6 +7,7 @@ import { reservationsBySlot, slotsByStart } from '@/sync/lookups';
 import type { ListFilter } from '@domain/listFilter';
 import { byCustomerName, nearestFirst } from '@domain/pickUpOrder';
 import type { Reservation } from '@domain/schemas/reservation';
+import type { Status } from '@domain/statusTable';
 import { countByStatus } from '@domain/tally';
 import { addDays, zurichDay, type Day } from '@domain/zurichTime';
 
@@ -20,16 +21,21 @@ function useCachedOn(date: Day | undefined) {
     .flatMap((slot) => byCustomerName(bySlot.get(slot.id) ?? []));
 }
 
+const inStatus = (reservations: readonly Reservation[], wanted: Status | undefined) =>
+  wanted ? reservations.filter(({ status }) => status === wanted) : reservations;
+
+function useCached(date: Day | undefined, search: string) {
+  return searchReservations(useCachedOn(date), search);
+}
+
 /** The rows for a filter: the cached ones, nearest pick-up first, then older ones as they come from the server. */
 export function useReservationList({ status, date, q, typed }: ListFilter & { typed: string }) {
   const shop = useShop();
   const { loaded, firstDay, slots, current } = useShopView((view) => view);
   const search = useDeferredValue(typed);
   const [endReached, setEndReached] = useState(false);
-  const inStatus = (reservation: Reservation) => !status || reservation.status === status;
-
-  const cached = searchReservations(useCachedOn(date), search);
-  const cachedRows = cached.filter(inStatus);
+  const cached = useCached(date, search);
+  const cachedRows = inStatus(cached, status);
 
   // A day or a search finds few enough to load every status, so the chips can count them.
   const narrowed = Boolean(date || q);
@@ -45,7 +51,7 @@ export function useReservationList({ status, date, q, typed }: ListFilter & { ty
 
   return {
     loaded,
-    rows: [...cachedRows, ...older.filter(inStatus)],
+    rows: [...cachedRows, ...inStatus(older, status)],
     counts: countByStatus(narrowed ? [...cached, ...older] : cached),
     slotOf: ({ slotId }: Reservation) => slots.get(slotId) ?? pages?.at(-1)?.slots.get(slotId),
     /** Null once no older reservation can be missing from the rows. */

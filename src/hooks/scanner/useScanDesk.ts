@@ -23,9 +23,12 @@ export function useScanDesk() {
   const reservation = outcome?.reservation;
   const shownToken = scan && 'token' in scan.query ? scan.query.token : reservation?.qrToken;
   const awaitsSeller = reservation ? !isFinal(reservation.status) : outcome?.verdict === 'checking';
+  const unserved = awaitsSeller && shownToken ? shownToken : null;
 
+  /** A customer who has not been served stays in line, so a card that was closed by mistake is one tap away. */
   function close() {
     if (shownToken) sightings.setAside(shownToken, performance.now());
+    setNextToken((first) => first ?? unserved);
     setScan(null);
   }
 
@@ -34,11 +37,10 @@ export function useScanDesk() {
     setIsTyping(wanted);
   }
 
-  /** A customer who has not been served yet becomes the next one, and is not forgotten. */
   function open(query: ScanQuery) {
     setTyping(false);
     setScan(startScan(shop, query));
-    setNextToken(awaitsSeller && shownToken ? shownToken : null);
+    setNextToken(unserved);
   }
 
   /** No code replaces a card that awaits the seller, whose tap would then go to another customer. */
