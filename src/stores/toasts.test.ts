@@ -28,3 +28,9 @@ test('a passing message leaves an Undo in place, and the next Undo replaces it',
   dismissToast(id);
   expect(shown()).toEqual(['New reservation']);
 });
+
+test('a passing message leaves a notice in place', () => {
+  showToast({ text: 'Goods went out', tone: 'error', onPress: () => {} });
+  showToast({ text: 'Reservation cancelled', tone: 'info', onPress: () => {} });
+  expect(shown()).toEqual(['Reservation cancelled', 'Goods went out']);
+});

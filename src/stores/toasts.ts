@@ -28,10 +28,15 @@ export const useToasts = create<Toasts>(() => ({ shown: [], bars: [] }));
 
 let lastId = 0;
 
-/** Replaces the last toast of its kind, so that a passing message never takes an Undo away. Returns its id. */
+function kindOf({ action, tone, onPress }: ToastRequest) {
+  if (action) return 'undo';
+  return tone === 'error' && onPress ? 'notice' : 'passing';
+}
+
+/** Replaces the last toast of its kind, so that a passing message never takes an Undo or a notice away. Returns its id. */
 export function showToast(request: ToastRequest) {
   const toast = { ...request, id: ++lastId };
-  const isOtherKind = (other: ShownToast) => !other.action !== !toast.action;
+  const isOtherKind = (other: ShownToast) => kindOf(other) !== kindOf(toast);
   useToasts.setState(({ shown }) => ({ shown: [toast, ...shown.filter(isOtherKind)] }));
 
   const needsTime = toast.tone === 'error' || toast.action || toast.onPress;

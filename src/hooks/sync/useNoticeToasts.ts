@@ -29,8 +29,7 @@ export function useNoticeToasts(shop: Shop) {
       if (refused.length <= before.refused.length) return;
       const notices = noticesFrom(refused, shop.view.getState().reservations);
       const fresh = notices.find(({ id }) => id === refused.at(-1)?.id);
-      // A harmless notice must not push a graver one's toast away.
-      if (fresh && (fresh.kind !== 'repeat' || notices.length === 1)) shown = toast(fresh);
+      if (fresh) shown = toast(fresh);
     });
     return () => {
       unsubscribe();
