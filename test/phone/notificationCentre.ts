@@ -27,6 +27,12 @@ const listenTo = (event: string) => (listener) => {
   return { remove: () => events.off(event, listener) };
 };
 
+// The library looks for these on Android, and jest-expo has no stand-ins for them.
+Object.assign(globalThis.expo.modules, {
+  ExpoNotificationChannelManager: {},
+  ExpoNotificationChannelGroupManager: {},
+});
+
 export const expoNotifications = {
   ...jest.requireActual('expo-notifications'),
   setNotificationChannelAsync: async () => null,

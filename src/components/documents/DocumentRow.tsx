@@ -4,13 +4,14 @@ import FileText from 'lucide-react-native/icons/file-text';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { IconTile } from '@/components/ui/IconTile';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { size } from '@/constants/spacing';
 import type { DocumentActions } from '@/hooks/documents/useDocumentActions';
 import { useFileState } from '@/hooks/documents/useDownloads';
 import { useFormat } from '@/hooks/useFormat';
@@ -27,6 +28,8 @@ export function DocumentRow({ document, actions }: { document: SellerDocument; a
   const { t } = useTranslation();
   const styles = useStyles();
   const { money } = useFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const roomForTile = width / fontScale >= size.narrow;
   const state = useFileState(document.id);
   const saved = state === 'saved';
   const downloading = typeof state === 'number';
@@ -37,7 +40,7 @@ export function DocumentRow({ document, actions }: { document: SellerDocument; a
       <Row
         title={title}
         subtitle={t('documents.issued', { day: formatDay(zurichDay(document.issuedAt)) })}
-        left={<IconTile icon={ICONS[document.type]} />}
+        left={roomForTile && <IconTile icon={ICONS[document.type]} />}
         onPress={() => actions.open(document)}
         control={
           <IconButton
