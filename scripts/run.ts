@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
-import { setInterval } from 'node:timers';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 export const ROOT = path.resolve(__dirname, '..');
 
@@ -34,13 +34,15 @@ export const runJest = tool('jest/bin/jest');
 export const playwright = tool('@playwright/test/cli');
 export const npm = tool(process.env.npm_execpath ?? 'npm');
 
-/** Waits for Ctrl+C, a SIGTERM, or the end of the shell that npm put in between, which passes no signal on. */
+/** npm signals only the shell that it puts in between, which ends without passing anything on. */
+async function orphaned() {
+  while (process.ppid === PARENT) await sleep(PARENT_CHECK_MS, null, { ref: false });
+}
+
 export function stopSignal() {
-  return new Promise<unknown>((resolve) => {
-    // Not `once`: npm repeats a Ctrl+C that the terminal has already delivered.
-    process.on('SIGINT', resolve).on('SIGTERM', resolve);
-    setInterval(() => process.ppid !== PARENT && resolve('orphaned'), PARENT_CHECK_MS).unref();
-  });
+  // Not `once`: npm repeats a Ctrl+C that the terminal has already delivered.
+  const signalled = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  return Promise.race([signalled, orphaned()]);
 }
 
 /** A script's entry point: a failure ends the process with its message. */
