@@ -32,7 +32,7 @@ export const settings: typeof english = {
     allow: 'Autoriser les notifications',
     denied:
       'Les notifications de Gerla sont désactivées sur ce téléphone. Vous ne recevez aucun rappel et ne voyez les réservations que lorsque l’app est ouverte.',
-    openSettings: 'Ouvrir les réglages du téléphone',
+    openSettings: 'Réglages du téléphone',
   },
   reminder: {
     title: 'Le retrait commence à {{time}}',

@@ -31,7 +31,7 @@ export const settings: typeof english = {
     allow: 'Consenti le notifiche',
     denied:
       'Le notifiche di Gerla sono disattivate su questo telefono. Non riceve promemoria e vede le prenotazioni solo finché l’app è aperta.',
-    openSettings: 'Apri le impostazioni del telefono',
+    openSettings: 'Impostazioni del telefono',
   },
   reminder: {
     title: 'Il ritiro inizia alle {{time}}',

@@ -40,7 +40,7 @@ const filesIn = (folder) =>
 const storedFiles = () => [Paths.document, Paths.cache].flatMap(filesIn);
 
 async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  fireEvent.press(screen.getByRole('button', { name }));
   await phone.wait();
 }
 

@@ -56,7 +56,7 @@ export function useDocumentActions() {
   const view = ({ id }: SellerDocument, linkAtHand?: string) =>
     void present('open', async () => {
       const wantsLink = pdfViewer.prefersLink && !shop.status.getState().offline;
-      const link = linkAtHand ?? (wantsLink ? await downloads.freshLink(id).catch(() => null) : null);
+      const link = linkAtHand ?? (wantsLink ? await downloads.linkIfPrompt(id) : null);
       const openSaved = () => pdfViewer.openSaved(id);
       await (link ? pdfViewer.openLink(link).catch(openSaved) : openSaved());
     });

@@ -7,6 +7,7 @@ import type { DocumentFiles } from '@/services/documents/pdf';
 import type { CancelTimer, Clock } from '../device';
 
 const SILENCE_MS = 15_000;
+const PROMPT_MS = 1500;
 
 /** While a document downloads, the share of it that has arrived. */
 export type FileState = 'saved' | number | undefined;
@@ -30,6 +31,13 @@ export function createDownloads({ api, files, clock, signal }: Options) {
 
   /** The link in the cache has usually expired. */
   const freshLink = async (id: string) => fileAddress((await api.document(id)).fileUrl);
+
+  /** For a saved document, which is not worth a wait on weak signal. */
+  const linkIfPrompt = (id: string) =>
+    new Promise<string | null>((resolve) => {
+      clock.after(PROMPT_MS, () => resolve(null));
+      freshLink(id).then(resolve, () => resolve(null));
+    });
 
   /** Resolves with the link that it used. It gives up on silence, not on duration. */
   async function download(id: string, name: string) {
@@ -61,5 +69,5 @@ export function createDownloads({ api, files, clock, signal }: Options) {
     }
   }
 
-  return { store, freshLink, download };
+  return { store, linkIfPrompt, download };
 }
