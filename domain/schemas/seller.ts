@@ -12,7 +12,7 @@ const newPasswordSchema = z.string().min(LIMITS.password.min).max(LIMITS.passwor
 export const sellerSchema = z.object({
   id: idSchema,
   accountId: idSchema,
-  email: emailSchema.regex(z.regexes.unicodeEmail),
+  email: emailSchema.regex(/^[^\s@]+@[^\s@]+$/, 'This is not an e-mail address.'),
   shopName: textSchema(1, LIMITS.shopName),
   canton: z.string().trim().toUpperCase().pipe(z.enum(CANTONS)),
   defaultLocation: textSchema(0, LIMITS.location),

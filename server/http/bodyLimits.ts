@@ -24,3 +24,9 @@ export const limitJson = limitBody(
 /** Leaves room for the form around the file, whose own size is checked once it is unpacked. */
 export const limitUpload = (fileBytes: number) =>
   limitBody(fileBytes + JSON_BYTES, () => fileTooLarge(fileBytes));
+
+/** Many HTTP clients declare JSON on every request, also on one without a body. */
+export const allowNoBody: MiddlewareHandler = (c, next) => {
+  if (c.req.header('Content-Length') === '0') c.req.raw.headers.delete('Content-Type');
+  return next();
+};

@@ -85,7 +85,8 @@ test.each([undefined, null, '  '])('the seller cannot cancel with the reason %j'
 });
 
 test('the customer cancels without a reason, but not once the goods are ready', async () => {
-  const cancel = ({ id }) => server.operator.post(`/operator/reservations/${id}/cancel`);
+  const cancel = ({ id }) =>
+    server.operator.with({ 'Content-Type': 'application/json' }).post(`/operator/reservations/${id}/cancel`);
   const { body } = await cancel(await shop.addReservation(slot, offer));
   expect(body.history.at(-1)).toMatchObject({ to: 'cancelled', by: 'customer', reason: null });
   expect((await server.operator.get(`/operator/reservations/${body.id}`)).body).toEqual(body);

@@ -10,6 +10,7 @@ import { placeReservation } from './placeReservation';
 import { requireAnyReservation } from './reservations';
 import { readShop } from './shop';
 import { forOperator, operatorWriter } from '../http/access';
+import { allowNoBody } from '../http/bodyLimits';
 import { compressedJson } from '../http/compressedJson';
 import { idParam, json, jsonBody, keyHeader, refusals } from '../http/describe';
 import { createRouter } from '../http/router';
@@ -62,6 +63,7 @@ export const operatorReservationRoutes = createRouter()
   .openapi(
     createRoute({
       ...forOperator,
+      middleware: [allowNoBody, ...forOperator.middleware],
       method: 'post',
       path: '/operator/reservations/{id}/cancel',
       summary: 'Cancel for the customer',

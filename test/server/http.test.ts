@@ -84,6 +84,15 @@ test('the OpenAPI document carries the limits that requests are checked by', asy
   );
 });
 
+test('the OpenAPI document names the records, and its patterns take real values', async () => {
+  const { body } = await server.anyone.get('/openapi.json');
+  expect(body.paths['/me'].get.responses[200].content['application/json'].schema).toEqual({
+    $ref: '#/components/schemas/Seller',
+  });
+  expect(body.components.schemas.Reservation.type).toBe('object');
+  expect('käthi@example.ch').toMatch(new RegExp(body.components.schemas.Seller.properties.email.pattern));
+});
+
 test('every request is logged as JSON, without tokens, passwords or customer details', async () => {
   const shop = await stockShop(server, 'Zbinden');
   await shop.phone.get('/reservations?q=Zbinden');
