@@ -22,3 +22,8 @@ export function readListFilter({ status, date, q }: Record<string, unknown>): Li
     q: typeof q === 'string' ? q.slice(0, LIMITS.search) : '',
   };
 }
+
+export const inStatus = <Row extends { status: Status }>(
+  rows: readonly Row[],
+  wanted: ListFilter['status'],
+) => (wanted ? rows.filter(({ status }) => status === wanted) : rows);

@@ -1,7 +1,7 @@
-import { Stack } from 'expo-router';
 import { useState } from 'react';
 
 import { OpenShop } from '@/components/frame/OpenShop';
+import { ScreenStack } from '@/components/frame/ScreenStack';
 import { SignInRedirect } from '@/components/signIn/SignInRedirect';
 import { useAccount } from '@/stores/account';
 
@@ -16,7 +16,7 @@ export default function SellerLayout() {
 
   return (
     <OpenShop shop={state.shop}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <ScreenStack />
     </OpenShop>
   );
 }

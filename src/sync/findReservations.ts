@@ -7,6 +7,9 @@ import { perVersion } from './lookups';
 
 const searchKeyOf = perVersion(reservationSearchKey);
 
+/** Does the slow part of a first search ahead of it, while the keyboard opens. */
+export const prepareSearch = (reservations: ById<Reservation>) => reservations.forEach(searchKeyOf);
+
 export function searchReservations(reservations: readonly Reservation[], query: string) {
   const words = searchWords(query);
   if (words.length === 0) return reservations;

@@ -75,7 +75,11 @@ test('older history comes from the server, and says when it cannot', async ({
     await page.mouse.wheel(0, 20_000);
     await expect(rowOf(page, 'Otto Oldest')).toContainText('Sat 09.01.2027 09:00', { timeout: 500 });
   }).toPass({ intervals: [0] });
-  expect(await rows.count()).toBeLessThan(40);
+  await page.getByText('Otto Oldest').click();
+  await expect(page.getByRole('heading', { name: oldest.code })).toBeVisible();
+  expect(await page.locator('article').count(), 'rows mounted under the detail').toBeLessThan(40);
+  await button(page, 'Back').click();
+  await expect(rowOf(page, 'Otto Oldest')).toBeInViewport();
 
   await page.getByRole('searchbox').fill('oldest');
   await expect(page).toHaveURL(/q=oldest/);

@@ -72,6 +72,9 @@ test('in a queue, no code takes the card from the customer being served', async 
   await expectOnServer(shop, first, 'collected');
   await expectOnServer(shop, second, 'ready');
 
+  camera.clear();
+  await button(page, 'Not now').click();
+  await button(page, 'Next in line · Beat Second').click();
   await button(page, 'Confirm hand-over').click();
   await expect(page.getByRole('alert')).toContainText(/Handed over to Beat Second.*CHF\s7\.60 to take/);
   await expect(page.getByText('2 of 2 collected')).toBeVisible();

@@ -6,7 +6,9 @@ import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
 import { SearchField } from '@/components/ui/SearchField';
 import type { ListFilterControl } from '@/hooks/reservations/useListFilter';
+import { useShop } from '@/hooks/useShop';
 import { createStyles } from '@/hooks/useTheme';
+import { prepareSearch } from '@/sync/findReservations';
 import { LIMITS } from '@domain/limits';
 import { STATUSES, type Status } from '@domain/statusTable';
 import type { StatusCounts } from '@domain/tally';
@@ -22,6 +24,7 @@ interface ListFiltersProps {
 export function ListFilters({ filter: { status, date, typed, type, change }, counts }: ListFiltersProps) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { cache } = useShop();
   return (
     <>
       <View style={styles.row}>
@@ -30,6 +33,7 @@ export function ListFilters({ filter: { status, date, typed, type, change }, cou
           placeholder={t('reservations.searchShort')}
           maxLength={LIMITS.search}
           value={typed}
+          onFocus={() => prepareSearch(cache.getState().workingSet.reservations)}
           onChangeText={type}
           style={styles.search}
         />

@@ -1,7 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
-import HandHelping from 'lucide-react-native/icons/hand-helping';
-import PackageCheck from 'lucide-react-native/icons/package-check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,11 +9,7 @@ import { createStyles } from '@/hooks/useTheme';
 import type { Reservation } from '@domain/schemas/reservation';
 import { allowedMoves, type Step } from '@domain/statusTable';
 
-const ICONS: Partial<Record<Step, LucideIcon>> = {
-  confirmed: Check,
-  ready: PackageCheck,
-  collected: HandHelping,
-};
+import { STEP_ICONS } from './stepIcons';
 
 /** The steps that a reservation's status allows: the usual one large, the others below it. */
 export function StepButtons({ reservation, onMove }: { reservation: Reservation; onMove: Move }) {
@@ -32,7 +24,7 @@ export function StepButtons({ reservation, onMove }: { reservation: Reservation;
 
   return (
     <>
-      {usual && <Button icon={ICONS[usual]} {...step(usual)} />}
+      {usual && <Button icon={STEP_ICONS[usual]} {...step(usual)} />}
       {others.length > 0 && (
         <View style={styles.others}>
           {others.map((to) => (

@@ -6,7 +6,10 @@ import { useSyncStatus } from '@/hooks/useShop';
 
 /** Shows while the server has yet to hear what the seller did to this record. */
 export function ToSyncBadge({ id }: { id: string }) {
+  return useSyncStatus((status) => status.toSync.has(id)) ? <Waiting /> : null;
+}
+
+function Waiting() {
   const { t } = useTranslation();
-  const toSync = useSyncStatus((status) => status.toSync.has(id));
-  return toSync ? <Badge dashed icon={RefreshCw} label={t('format.toSync')} /> : null;
+  return <Badge dashed icon={RefreshCw} label={t('format.toSync')} />;
 }

@@ -23,6 +23,9 @@ interface ListProps<Item> extends Omit<FlashListProps<Item>, OwnedProps> {
 /** FlashList otherwise holds on to the first row in view, which hides the rows that a new filter puts above it. */
 const FROM_THE_TOP = { disabled: true };
 
+/** FlashList's own figure for phones. On the web it would draw twice as far beyond the edges. */
+const DRAW_DISTANCE = 250;
+
 function Gap() {
   return <View style={useBodyStyles().gap} />;
 }
@@ -37,6 +40,7 @@ export function List<Item>({ onRefresh, header, empty, flush, ...rest }: ListPro
         maintainVisibleContentPosition={FROM_THE_TOP}
         contentContainerStyle={{ ...styles.content, ...styles.grow }}
         refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
+        drawDistance={DRAW_DISTANCE}
         CellRendererComponent={ListCell}
         ItemSeparatorComponent={flush ? undefined : Gap}
         ListHeaderComponent={header}
