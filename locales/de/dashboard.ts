@@ -13,10 +13,10 @@ export const dashboard: typeof english = {
   },
   toPack: 'Noch {{count}} zu packen',
   allPacked: 'Alles ist gepackt',
-  toTake: '{{amount}} bei Abholung einzuziehen',
+  toTake: '{{amount}} vor Ort zu kassieren',
   pendingLater: '{{count}} ausstehend für spätere Tage',
   awaitConfirmation: 'Ihre Bestätigung fehlt noch',
-  taken: '{{amount}} bei Abholung eingenommen',
+  taken: '{{amount}} vor Ort kassiert',
   leftOver_one: '{{count}} Reservation noch offen',
   leftOver_other: '{{count}} Reservationen noch offen',
 };

@@ -1,7 +1,7 @@
 import type { slots as english } from '../en/slots';
 
 export const slots: typeof english = {
-  new: 'Neues Fenster',
+  new: 'Neues Abholfenster',
   countdown: {
     days: 'öffnet in {{days}} T {{hours}} h',
     hours: 'öffnet in {{hours}} h {{minutes}} min',
@@ -39,6 +39,7 @@ export const slots: typeof english = {
       message: 'Beendete Abholfenster finden Sie hier mit ihren Einnahmen.',
     },
     older: 'Ältere Abholfenster anzeigen',
+    new: 'Neu',
   },
   missing: {
     title: 'Dieses Abholfenster gibt es nicht mehr',
@@ -83,7 +84,7 @@ export const slots: typeof english = {
   takings: {
     fileName: 'einnahmen',
     paidOnline: 'Online bezahlt',
-    takenAtPickUp: 'Bei Abholung eingenommen',
+    takenAtPickUp: 'Vor Ort kassiert',
     stillToCome: 'Noch offen',
     noShows: 'Nicht abgeholt',
     total: 'Total',
@@ -141,7 +142,6 @@ export const slots: typeof english = {
       'Gerla hat keine Antwort erhalten, vielleicht wurde nichts gelöscht. Prüfen Sie die Verbindung und versuchen Sie es nochmals.',
   },
   editor: {
-    newTitle: 'Neues Abholfenster',
     editTitle: 'Abholfenster bearbeiten',
     day: 'Datum',
     hasSlot: 'hat ein Abholfenster',
@@ -184,7 +184,5 @@ export const slots: typeof english = {
     count: 'Geben Sie eine ganze Zahl von {{min}} bis {{max}} ein.',
     noLocation: 'Geben Sie an, wo abgeholt wird.',
     tooLong: 'Verwenden Sie höchstens {{max}} Zeichen.',
-    hiddenCharacter:
-      'Der Text enthält ein unsichtbares Zeichen, das sich nicht speichern lässt. Bitte tippen Sie ihn neu.',
   },
 };

@@ -37,6 +37,7 @@ export const slots = {
       message: 'Once a slot has ended, you find it here with its takings.',
     },
     older: 'Show older slots',
+    new: 'New slot',
   },
   missing: {
     title: 'This slot no longer exists',
@@ -138,7 +139,6 @@ export const slots = {
     failed: 'Gerla got no answer, so nothing may have been deleted. Check your connection and try again.',
   },
   editor: {
-    newTitle: 'New slot',
     editTitle: 'Edit slot',
     day: 'Date',
     hasSlot: 'has a slot',
@@ -179,6 +179,5 @@ export const slots = {
     count: 'Enter a whole number from {{min}} to {{max}}.',
     noLocation: 'Say where customers pick up.',
     tooLong: 'Use at most {{max}} characters.',
-    hiddenCharacter: 'This holds a hidden character that cannot be saved. Please type it again.',
   },
 };

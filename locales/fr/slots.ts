@@ -39,6 +39,7 @@ export const slots: typeof english = {
       message: 'Vous retrouverez ici les créneaux terminés, avec leurs recettes.',
     },
     older: 'Voir les créneaux plus anciens',
+    new: 'Nouveau',
   },
   missing: {
     title: 'Ce créneau n’existe plus',
@@ -141,7 +142,6 @@ export const slots: typeof english = {
       'Gerla n’a pas reçu de réponse, rien n’a peut-être été supprimé. Vérifiez votre connexion et réessayez.',
   },
   editor: {
-    newTitle: 'Nouveau créneau',
     editTitle: 'Modifier le créneau',
     day: 'Date',
     hasSlot: 'a un créneau',
@@ -183,7 +183,5 @@ export const slots: typeof english = {
     count: 'Saisissez un nombre entier de {{min}} à {{max}}.',
     noLocation: 'Indiquez le lieu du retrait.',
     tooLong: 'Utilisez au plus {{max}} caractères.',
-    hiddenCharacter:
-      'Ce texte contient un caractère invisible impossible à enregistrer. Veuillez le retaper.',
   },
 };

@@ -39,6 +39,7 @@ export const slots: typeof english = {
       message: 'Qui troverà le fasce terminate, con i loro incassi.',
     },
     older: 'Mostra le fasce meno recenti',
+    new: 'Nuova',
   },
   missing: {
     title: 'Questa fascia non esiste più',
@@ -141,7 +142,6 @@ export const slots: typeof english = {
       'Gerla non ha ricevuto risposta, forse non è stato eliminato nulla. Controlli la connessione e riprovi.',
   },
   editor: {
-    newTitle: 'Nuova fascia',
     editTitle: 'Modifica fascia',
     day: 'Data',
     hasSlot: 'ha una fascia',
@@ -183,6 +183,5 @@ export const slots: typeof english = {
     count: 'Inserisca un numero intero da {{min}} a {{max}}.',
     noLocation: 'Indichi il luogo del ritiro.',
     tooLong: 'Usi al massimo {{max}} caratteri.',
-    hiddenCharacter: 'Il testo contiene un carattere invisibile che non si può salvare. Lo digiti di nuovo.',
   },
 };

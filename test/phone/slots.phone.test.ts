@@ -17,7 +17,7 @@ async function press(name, role = 'button') {
 }
 
 test('the countdown is right the moment the app returns to the foreground', async () => {
-  await phone.shop.reserve();
+  await phone.shop.addSlot({ startsAt: new Date(Date.now() + 90 * 60_000).toISOString() });
   await phone.open('/');
   await screen.findByText('opens in 1 h 30 min');
 
@@ -52,6 +52,7 @@ test('a slot is deleted from its editor', async () => {
   await phone.open(`/slots/${slot.id}/edit`);
   await press('More actions');
   await press(/^Delete slot/);
+  await phone.wait(1000);
   await press('Delete slot');
 
   await waitFor(() => expect(screen).toHavePathname('/slots'));

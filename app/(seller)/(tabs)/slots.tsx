@@ -27,7 +27,7 @@ export default function SlotsScreen() {
     <Screen
       list
       title={t('common.tabs.slots')}
-      actions={<Button compact icon={Plus} label={t('slots.new')} onPress={planSlot} />}
+      actions={<Button compact icon={Plus} label={t('slots.list.new')} onPress={planSlot} />}
       toolbar={
         <ChipRow label={t('slots.list.period')}>
           <Chip label={t('slots.list.upcoming')} selected={!showsPast} onPress={() => setShowsPast(false)} />

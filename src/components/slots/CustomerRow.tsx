@@ -15,8 +15,8 @@ import { nextStep } from '@domain/statusTable';
 
 interface CustomerRowProps {
   reservation: Reservation;
-  /** Names the row's place in its list. */
-  place: string;
+  /** The row's index in its list. */
+  place: number;
   /** For filling the bag: an item to a line, and the code to write on it. */
   packing: boolean;
   move: Move;

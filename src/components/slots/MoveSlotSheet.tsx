@@ -5,7 +5,7 @@ import { Group } from '@/components/ui/Group';
 import { Row } from '@/components/ui/Row';
 import { useFormat } from '@/hooks/useFormat';
 import { customersDue, type PickUp } from '@domain/pickUp';
-import type { SlotPlan } from '@domain/slotForm';
+import type { SlotPlan } from '@domain/schemas/slotForm';
 
 interface MoveSlotSheetProps extends PickUp {
   plan: SlotPlan;

@@ -12,7 +12,7 @@ import { Toggle } from '@/components/ui/Toggle';
 import type { SlotControl } from '@/hooks/slots/useSlotEditor';
 import { useFormat } from '@/hooks/useFormat';
 import { createStyles } from '@/hooks/useTheme';
-import { WEEKS } from '@domain/slotForm';
+import { WEEKS } from '@domain/schemas/slotForm';
 import { readCount } from '@domain/typedInput';
 import { addDays } from '@domain/zurichTime';
 

@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 
 import { MoveSheet } from '@/components/reservations/MoveSheet';
 import { GroupItem } from '@/components/ui/Group';
@@ -14,8 +14,12 @@ import { CustomerRow } from './CustomerRow';
 import { StatusHeading } from './StatusHeading';
 
 type Line =
-  | { kind: 'heading'; key: Status; group: readonly Reservation[] }
-  | { kind: 'customer'; key: string; reservation: Reservation; first: boolean; last: boolean };
+  | { kind: 'heading'; status: Status; group: readonly Reservation[] }
+  | { kind: 'customer'; reservation: Reservation; first: boolean; last: boolean };
+
+/** FlashList otherwise fills the screen two rows at a time, with a layout after each pair. */
+const IN_ONE_PASS = { initialDrawBatchSize: 8 };
+const DRAW_DISTANCE = 200;
 
 function linesOf(reservations: readonly Reservation[]) {
   const groups = groupBy(reservations, 'status');
@@ -24,13 +28,11 @@ function linesOf(reservations: readonly Reservation[]) {
     if (!group) return [];
     const customers = group.map((reservation, index): Line => ({
       kind: 'customer',
-      // By place, so that after a step the keyboard's focus rests on the next customer in line.
-      key: `${status} ${index}`,
       reservation,
       first: index === 0,
       last: index === group.length - 1,
     }));
-    return [{ kind: 'heading', key: status, group }, ...customers];
+    return [{ kind: 'heading', status, group }, ...customers];
   });
 }
 
@@ -43,6 +45,8 @@ interface ReservationGroupsProps extends PickUp {
 export function ReservationGroups({ slot, reservations, packing, header }: ReservationGroupsProps) {
   const shop = useShop();
   const { move, question } = useMoves();
+  // The first frame draws only the rows in view.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
 
   return (
     <>
@@ -50,15 +54,18 @@ export function ReservationGroups({ slot, reservations, packing, header }: Reser
         flush
         header={header}
         data={linesOf(reservations)}
-        keyExtractor={(line) => line.key}
+        // By place: "Confirm all" then changes no text, and after a step the focus rests on the next customer.
+        keyExtractor={(_, index) => String(index)}
+        drawDistance={drawDistance}
+        overrideProps={IN_ONE_PASS}
         getItemType={(line) => line.kind}
         onRefresh={shop.tryNow}
-        renderItem={({ item }) =>
+        renderItem={({ item, index }) =>
           item.kind === 'heading' ? (
-            <StatusHeading slot={slot} status={item.key} reservations={item.group} move={move} />
+            <StatusHeading slot={slot} status={item.status} reservations={item.group} move={move} />
           ) : (
             <GroupItem first={item.first} last={item.last}>
-              <CustomerRow place={item.key} reservation={item.reservation} packing={packing} move={move} />
+              <CustomerRow place={index} reservation={item.reservation} packing={packing} move={move} />
             </GroupItem>
           )
         }

@@ -19,7 +19,7 @@ export function SlotEditor({ pickUp }: { pickUp?: PickUp }) {
   return (
     <Screen
       back={exit}
-      title={t(pickUp ? 'slots.editor.editTitle' : 'slots.editor.newTitle')}
+      title={t(pickUp ? 'slots.editor.editTitle' : 'slots.new')}
       actions={pickUp && <SlotMenu pickUp={pickUp} onDeleted={guard.release} />}
       submitCount={submitCount}
       footer={

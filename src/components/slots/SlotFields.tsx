@@ -14,10 +14,8 @@ import { TimeField } from './TimeField';
 export function SlotFields({ control, slotId }: { control: SlotControl; slotId?: string }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const describeText = (max: number) => (code: string) => {
-    if (code === 'too_big') return t('slots.problem.tooLong', { max });
-    return t(code === 'too_small' ? 'slots.problem.noLocation' : 'slots.problem.hiddenCharacter');
-  };
+  const describeText = (max: number) => (code: string) =>
+    code === 'too_big' ? t('slots.problem.tooLong', { max }) : t('slots.problem.noLocation');
 
   return (
     <>

@@ -8,7 +8,7 @@ import { refusalOf } from '@/services/backend/failure';
 import { haptics } from '@/services/haptics';
 import { showToast } from '@/stores/toasts';
 import { slotSchema, type PickupSlot } from '@domain/schemas/slot';
-import { changesTo, type SlotPlan } from '@domain/slotForm';
+import { changesTo, type SlotPlan } from '@domain/schemas/slotForm';
 
 /**
  * Sends a plan as new slots, or as changes to `original`. Only the server judges overlaps: after a lost

@@ -16,7 +16,7 @@ import {
   slotFormSchema,
   type SlotForm,
   type SlotPlan,
-} from '@domain/slotForm';
+} from '@domain/schemas/slotForm';
 
 import { useSaveSlot } from './useSaveSlot';
 

@@ -1,11 +1,12 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
-import { LIMITS } from './limits';
-import { slotSchema, type NewSlots, type PickupSlot, type SlotEdit } from './schemas/slot';
-import { endsAfterStart, hasEnded, weeklyTimes, type SlotTimes } from './slots';
-import { readCount, readTime, type Reading } from './typedInput';
-import { addDays, zurichDay, zurichInstant, zurichTime, type Day, type WallTime } from './zurichTime';
+import { LIMITS } from '../limits';
+import { pasted, pastedLine, typed } from './formFields';
+import { slotSchema, type NewSlots, type PickupSlot, type SlotEdit } from './slot';
+import { endsAfterStart, hasEnded, weeklyTimes, type SlotTimes } from '../slots';
+import { readCount, readTime } from '../typedInput';
+import { addDays, zurichDay, zurichInstant, zurichTime, type Day, type WallTime } from '../zurichTime';
 
 export const WEEKS = { min: 1, max: LIMITS.repeatWeeks };
 
@@ -15,18 +16,12 @@ interface Hours {
   end: WallTime;
 }
 
-const typed = <Value>(read: (text: string) => Reading<Value, string>) =>
-  z.string().transform((text, context) => {
-    const reading = read(text);
-    if (reading.ok) return reading.value;
-    context.addIssue(reading.problem);
-    return z.NEVER;
-  });
-
 /** An evening market ends at 24:00. */
 const readEndTime = (text: string) => readTime(text.replace(/^\s*24(?=\D*(00)?\D*$)/, '00'));
 
-const fieldsSchema = slotSchema.pick({ locationLabel: true, note: true }).extend({
+const fieldsSchema = z.object({
+  locationLabel: pastedLine.pipe(slotSchema.shape.locationLabel),
+  note: pasted.pipe(slotSchema.shape.note),
   day: z.string(),
   start: typed(readTime),
   end: typed(readEndTime),

@@ -2,8 +2,8 @@ import typedInput from '@test/cases/typed-input.json';
 import series from '@test/cases/weekly-slots.json';
 
 import { changesTo, formOfSlot, movesPickUp, newSlotForm, slotFormSchema } from './slotForm';
-import { weeklyTimes } from './slots';
-import { zurichTime } from './zurichTime';
+import { weeklyTimes } from '../slots';
+import { zurichTime } from '../zurichTime';
 
 const NOW = Date.parse('2027-03-13T09:30:00Z');
 const ongoing = {
