@@ -2,6 +2,8 @@ import { Kysely, sql } from 'kysely';
 
 import { sqlitePath } from './databaseUrl';
 import { migrate } from './migrate';
+import { postgresDialect } from './postgres';
+import { sqliteDialect } from './sqlite';
 import type { Database, Tables } from './tables';
 
 /** Kysely runs SQLite's migrations outside a transaction, where a crash would leave half of one behind. */
@@ -14,10 +16,7 @@ async function migrateSqlite(db: Database) {
 /** Opens `file:PATH`, `file::memory:` or `postgres://…` and brings its tables up to date. */
 export async function openDatabase(url: string): Promise<Database> {
   const path = sqlitePath(url);
-  const dialect = path
-    ? (await import('./sqlite')).sqliteDialect(path)
-    : (await import('./postgres')).postgresDialect(url);
-  const db = new Kysely<Tables>({ dialect });
+  const db = new Kysely<Tables>({ dialect: path ? sqliteDialect(path) : postgresDialect(url) });
   try {
     await (path ? migrateSqlite(db) : migrate(db));
     return db;
