@@ -27,7 +27,7 @@ export function Panel({ label, tall, head, foot, children }: PanelProps) {
       onLayout={onLayout}
       style={[styles.panel, tall && styles.tall, { paddingBottom }]}
     >
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" bounces={false}>
+      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" bounces={false} persistentScrollbar>
         {head}
         <View style={styles.body}>{children}</View>
       </ScrollView>

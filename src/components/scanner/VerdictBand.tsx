@@ -59,7 +59,9 @@ export function VerdictBand({ verdict, reservation }: Omit<ScanOutcome, 'phase'>
           <Text variant={customer ? 'subheading' : 'heading'} tone="onDark" heading={2}>
             {title}
           </Text>
-          {customer && <Text tone="onDark">{customer.code}</Text>}
+          {customer && (
+            <Text tone="onDark">{`${customer.code} · ${t('scanner.items', { count: customer.items.length })}`}</Text>
+          )}
         </View>
         {customer && (
           <Text variant="title" tone="onDark" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
