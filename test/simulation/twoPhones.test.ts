@@ -82,7 +82,7 @@ async function live(market, steps) {
     totals.actions += entries.length;
     totals.refusals += entries.filter(({ refused }) => refused).length;
     totals.crashes += steps.filter(({ event }) => event === 'crash').length;
-    if (++totals.histories % 500 === 0) process.stdout.write(`${JSON.stringify(totals)}\n`);
+    if (++totals.histories % 250 === 0) process.stdout.write(`${JSON.stringify(totals)}\n`);
   } finally {
     for (const phone of phones) phone.switchOff();
   }

@@ -108,6 +108,21 @@ describe('promise 8: stock and booked neither flicker nor count twice', () => {
     expect([...seen]).toEqual(['7 left, 2 booked']);
   });
 
+  test('the lists are no snapshot, so the changes since the first of them always follow', async () => {
+    const stall = await openStall();
+    const { world, seller, phone } = stall;
+    await world.restartServer();
+    phone.network = async (request, send) => {
+      if (request.path !== '/documents') return send(request);
+      const answer = await send(request);
+      await world.settle();
+      await seller.reserve({ quantity: 2 });
+      return answer;
+    };
+    await phone.shop.refresh();
+    expect(watchFigures(stall).read()).toBe('3 left, 4 booked');
+  });
+
   test('a waiting move that the status table refuses is skipped with its effects', async () => {
     const stall = await openStall();
     const { seller, phone, first, shown } = stall;

@@ -4,7 +4,6 @@ import type { Page, Paging } from '@domain/schemas/page';
 export interface WholeList<Item> {
   items: Item[];
   firstRevision: string;
-  lastRevision: string;
 }
 
 export async function allPages<Item>(
@@ -18,5 +17,5 @@ export async function allPages<Item>(
     page = await fetchPage({ limit, cursor: page.next });
     items.push(...page.items);
   }
-  return { items, firstRevision, lastRevision: page.revision };
+  return { items, firstRevision };
 }

@@ -39,9 +39,7 @@ export async function fetchSnapshot(known: Snapshot, api: SellerApi, now: () => 
     };
 
     // Lists read while customers reserve disagree with each other until the changes are applied.
-    const revision = offers.firstRevision;
-    const agree = [slots, reservations, documents].every((list) => list.lastRevision === revision);
-    return agree ? { workingSet, revision, asOf: now() } : fromChanges(workingSet, revision);
+    return fromChanges(workingSet, offers.firstRevision);
   }
 
   if (known.revision === null) return fromLists();
