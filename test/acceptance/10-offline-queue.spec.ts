@@ -1,10 +1,11 @@
 import { expect, test } from '@test/support/fixtures';
-import { offlineBanner, rowOf, takeStep } from '@test/support/offline';
+import { offlineBanner, takeStep } from '@test/support/offline';
+import { rowOf } from '@test/support/reservations';
 
 test('Offline queue', async ({ page, context, shop, open, watchdog }) => {
   watchdog.allowFailedRequests();
   const reservation = await shop.reserve({ status: 'confirmed' });
-  const row = rowOf(page, reservation);
+  const row = rowOf(page, reservation.code);
   await open('/reservations');
   await row.waitFor();
 

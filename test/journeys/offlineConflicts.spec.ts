@@ -1,11 +1,6 @@
 import { expect, test } from '@test/support/fixtures';
-import {
-  expectAccessibleInBothThemes,
-  offlineBanner,
-  rowOf,
-  skipToNextPoll,
-  takeStep,
-} from '@test/support/offline';
+import { offlineBanner, skipToNextPoll, takeStep } from '@test/support/offline';
+import { expectAccessibleInBothThemes, rowOf } from '@test/support/reservations';
 
 test.beforeEach(({ page }) => page.clock.install());
 
@@ -17,25 +12,25 @@ test('goods handed over while the customer cancelled get a notice that lasts unt
 }) => {
   const reservation = await shop.reserve({ status: 'confirmed', quantity: 2, customerName: 'Käthi Müller' });
   await open('/reservations');
-  await rowOf(page, reservation).waitFor();
+  await rowOf(page, reservation.code).waitFor();
   switches.set({ fault: 'offline' });
   for (const step of ['Mark ready', 'Mark collected']) await takeStep(page, reservation, step);
   await shop.customerCancels(reservation);
 
   await offlineBanner(page).click();
-  await expect(page.getByRole('button', { name: /Käthi Müller.*Handed over · Today at/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /Käthi Müller.*Handed over · .*\d\d:\d\d/ })).toBeVisible();
   await expectAccessibleInBothThemes(page);
   await page.getByRole('button', { name: 'Try now' }).click();
   await expect(page.getByText('Still no connection')).toBeVisible();
 
   await page.getByRole('button', { name: 'Back' }).click();
-  await rowOf(page, reservation).waitFor();
+  await rowOf(page, reservation.code).waitFor();
   switches.reset();
   await skipToNextPoll(page);
   await expect(page.getByText('Goods went out · Käthi Müller')).toBeVisible();
 
   await page.reload();
-  await expect(rowOf(page, reservation)).toContainText('cancelled');
+  await expect(rowOf(page, reservation.code)).toContainText('cancelled');
   await page.getByRole('button', { name: '1 notice · Goods went out' }).click();
   const notice = page.getByRole('group', { name: 'Goods went out' });
   await expect(notice).toContainText('You handed over this reservation. The customer had cancelled it');
@@ -46,7 +41,7 @@ test('goods handed over while the customer cancelled get a notice that lasts unt
   await notice.getByRole('button', { name: 'Got it' }).click();
   await expect(notice).toBeHidden();
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(rowOf(page, reservation)).toBeVisible();
+  await expect(rowOf(page, reservation.code)).toBeVisible();
   await expect(page.getByRole('button', { name: /notice/ })).toBeHidden();
 });
 
@@ -58,7 +53,7 @@ test('a helper’s confirmations share one harmless notice, and the steps behind
 }) => {
   const [first, second] = await shop.reserveMany(2);
   await open('/reservations');
-  await rowOf(page, first).waitFor();
+  await rowOf(page, first.code).waitFor();
   switches.set({ fault: 'offline' });
   await takeStep(page, second, 'Confirm');
   for (const step of ['Confirm', 'Mark ready', 'Mark collected']) await takeStep(page, first, step);
@@ -92,7 +87,7 @@ test('an action that cannot be read, and one that cannot be stored, are both rep
       throw new DOMException('Full', 'QuotaExceededError');
     };
   });
-  await rowOf(page, reservation).getByRole('button', { name: 'Confirm' }).click();
+  await rowOf(page, reservation.code).getByRole('button', { name: 'Confirm' }).click();
   await expect(page.getByText('Not saved: this phone could not store it.')).toBeVisible();
-  await expect(rowOf(page, reservation)).toContainText('pending');
+  await expect(rowOf(page, reservation.code)).toContainText('pending');
 });

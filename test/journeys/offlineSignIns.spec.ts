@@ -1,5 +1,6 @@
 import { expect, test } from '@test/support/fixtures';
-import { expectAccessibleInBothThemes, offlineBanner, rowOf, takeStep } from '@test/support/offline';
+import { offlineBanner, takeStep } from '@test/support/offline';
+import { expectAccessibleInBothThemes, rowOf } from '@test/support/reservations';
 import { submitSignIn } from '@test/support/signIn';
 
 let reservation;
@@ -7,7 +8,7 @@ let reservation;
 test.beforeEach(async ({ page, shop, open, switches }) => {
   reservation = await shop.reserve({ status: 'confirmed' });
   await open('/reservations');
-  await rowOf(page, reservation).waitFor();
+  await rowOf(page, reservation.code).waitFor();
   switches.set({ fault: 'offline' });
   for (const step of ['Mark ready', 'Mark collected']) await takeStep(page, reservation, step);
   await expect(offlineBanner(page)).toContainText('2 to sync');
@@ -34,7 +35,7 @@ test('a sign-in that expires mid-queue keeps the rest for the seller’s return'
   await expect(page.getByText('1 action is waiting on this phone')).toBeVisible();
   expect(await statusAt(shop)).toBe('ready');
   await submitSignIn(page, shop);
-  await expect(rowOf(page, reservation)).toContainText('collected');
+  await expect(rowOf(page, reservation.code)).toContainText('collected');
   await expect.poll(() => statusAt(shop)).toBe('collected');
 });
 
@@ -81,7 +82,7 @@ test('of two tabs one works, and the queue moves with "Use here"', async ({
   await expectAccessibleInBothThemes(second);
 
   await second.getByRole('button', { name: 'Use here' }).click();
-  await expect(rowOf(second, reservation)).toContainText(/collected.*to sync/);
+  await expect(rowOf(second, reservation.code)).toContainText(/collected.*to sync/);
   await expect(page.getByText('Gerla is open in another tab')).toBeVisible();
 
   await second.close();

@@ -1,7 +1,8 @@
 import sharp from 'sharp';
 
 import { expect, test } from '@test/support/fixtures';
-import { offlineBanner, rowOf, serviceWorkerInstalled } from '@test/support/offline';
+import { offlineBanner, serviceWorkerInstalled } from '@test/support/offline';
+import { rowOf } from '@test/support/reservations';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -47,7 +48,7 @@ test('without a network the app starts, searches, scans, and refuses the same co
   await page.getByRole('radio', { name: /^All/ }).click();
   await page.getByPlaceholder('Code or name').fill('mueller');
   await expect(page.getByRole('article')).toHaveText([new RegExp(kaethi.code)]);
-  await rowOf(page, kaethi).getByText('Käthi Müller').click();
+  await rowOf(page, kaethi.code).getByText('Käthi Müller').click();
   await expect(page.getByRole('heading', { name: kaethi.code })).toBeVisible();
 
   await camera.show(kaethi.qrToken);

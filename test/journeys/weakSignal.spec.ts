@@ -1,5 +1,6 @@
 import { expect, test } from '@test/support/fixtures';
-import { offlineBanner, rowOf, skipToNextPoll, takeStep } from '@test/support/offline';
+import { offlineBanner, skipToNextPoll, takeStep } from '@test/support/offline';
+import { rowOf } from '@test/support/reservations';
 
 test.beforeEach(({ page }) => page.clock.install());
 
@@ -16,7 +17,7 @@ test('a hand-over arrives once through every kind of weak signal', async ({ page
   for (const [fault, trouble] of Object.entries(TROUBLES)) {
     await test.step(trouble, async () => {
       const reservation = reservations.pop();
-      const row = rowOf(page, reservation);
+      const row = rowOf(page, reservation.code);
       await row.waitFor();
       switches.set({ fault });
       await Promise.all([page.waitForRequest(/transition/), takeStep(page, reservation, 'Mark collected')]);
@@ -48,7 +49,7 @@ test('cancelling shows in stock and booked at once and only once, online and off
 
   async function cancel(reservation) {
     await page.getByRole('tab', { name: 'Reservations' }).click();
-    await rowOf(page, reservation).getByText(reservation.customerName).click();
+    await rowOf(page, reservation.code).getByText(reservation.customerName).click();
     await page.getByRole('button', { name: 'Cancel', exact: true }).click();
     await page.getByRole('radio', { name: 'Bad weather' }).click();
     await page.getByRole('button', { name: 'Cancel reservation' }).click();

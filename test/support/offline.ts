@@ -1,17 +1,14 @@
 import type { Page } from '@playwright/test';
 
-import { expectAccessible } from './accessibility';
+import { rowOf } from './reservations';
 
 const POLL_MS = 10_000;
 
 export const offlineBanner = (page: Page) => page.getByRole('button', { name: /^Offline/ });
 
-export const rowOf = (page: Page, { code }: { code: string }) =>
-  page.getByRole('article').filter({ hasText: code });
-
 /** Takes a step from a reservation's row in the list. */
 export async function takeStep(page: Page, reservation: { code: string }, step: string) {
-  const button = rowOf(page, reservation).getByRole('button', { name: step, exact: true });
+  const button = rowOf(page, reservation.code).getByRole('button', { name: step, exact: true });
   await button.click();
   if (step === 'Mark collected') await page.getByRole('button', { name: 'Confirm hand-over' }).click();
   await button.waitFor({ state: 'hidden' });
@@ -22,11 +19,3 @@ export const skipToNextPoll = (page: Page) => page.clock.fastForward(POLL_MS);
 
 export const serviceWorkerInstalled = (page: Page) =>
   page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 60_000 });
-
-export async function expectAccessibleInBothThemes(page: Page) {
-  for (const colorScheme of ['dark', 'light'] as const) {
-    await page.emulateMedia({ colorScheme });
-    await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve))));
-    await expectAccessible(page);
-  }
-}
