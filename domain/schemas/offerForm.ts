@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { type OfferValues, readStockOrRest } from '../offerForm';
 import type { Unit } from '../quantity';
 import { readPrice } from '../typedInput';
-import { type Offer, offerSchema } from './offer';
 import { pasted, pastedLine, typed } from './formFields';
+import { type Offer, offerSchema } from './offer';
 
 const { name, description, unit, category, photoIds } = offerSchema.shape;
 

@@ -1,6 +1,6 @@
 import { editorOn } from '@test/offers/phoneEditor';
-import { plainPhoto } from '@test/offers/pictures';
 import { photoMarketForFile } from '@test/offers/photoMarket';
+import { plainPhoto } from '@test/offers/pictures';
 import { A_WHILE, gate } from '@test/sync/market';
 import { failing, working } from '@test/sync/phone';
 
