@@ -1,3 +1,4 @@
+import { DEFAULT_CATEGORY } from '@domain/categories';
 import { isSoldWhole, toThousandths } from '@domain/quantity';
 import type { Offer, OfferEdit } from '@domain/schemas/offer';
 import { OPEN_STATUSES } from '@domain/statusTable';
@@ -37,7 +38,7 @@ async function createOffer(write: Write, id: string, { name, priceRappen }: Offe
       description: '',
       unit: 'piece',
       stockThousandths: null,
-      category: 'other',
+      category: DEFAULT_CATEGORY,
       status: 'active',
       album: JSON.stringify(EMPTY_ALBUM),
       createdAt: toIso(now),
@@ -57,8 +58,10 @@ function refuseMovedStock(offer: Offer, edit: OfferEdit) {
 
 /** What is left stays exact, unless it is now sold whole: nobody could reserve 0.65 of a piece. */
 function stockThousandthsAfter(offer: Offer, edit: OfferEdit): number | null {
-  if (edit.stock === undefined && !isSoldWhole(edit.unit ?? offer.unit)) return offer.stockThousandths;
-  const { stock = offer.stock } = edit;
+  const { stock = offer.stock, unit = offer.unit } = edit;
+  // A record that is sent back as it was read holds the rounded figure, and no `baseStock`.
+  const isNewCount = edit.stock !== undefined && (stock !== offer.stock || edit.baseStock !== undefined);
+  if (!isNewCount && !isSoldWhole(unit)) return offer.stockThousandths;
   return stock === null ? null : toThousandths(stock);
 }
 

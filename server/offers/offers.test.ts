@@ -76,6 +76,14 @@ test('a sale too small to move the whole number is noticed too', async () => {
   expect((await edit(offer, { unit: 'piece' })).body).toMatchObject({ stock: 12, stockThousandths: 12_000 });
 });
 
+test('an offer sent back as it was read keeps its weighed rest, which only a new count rounds', async () => {
+  const offer = await shop.addOffer({ unit: 'kg', stock: 12 });
+  await shop.addReservation(slot, offer, { quantity: 0.35 });
+
+  expect((await edit(offer, await shop.readOffer(offer))).body.stockThousandths).toBe(11_650);
+  expect((await edit(offer, { stock: 12, baseStock: 12 })).body.stockThousandths).toBe(12_000);
+});
+
 test('an offer cannot be deleted while open reservations hold it, and then stays deleted', async () => {
   const offer = await shop.addOffer();
   await shop.addReservation(slot, await shop.addOffer({ name: `"offerId":"${offer.id}"` }));
