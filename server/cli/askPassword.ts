@@ -12,7 +12,11 @@ export async function askPassword(): Promise<string> {
     const line = await lines.next();
     if (stdin.isTTY) stderr.write('\n');
     if (line.done) throw new Error('No password was given. Type it when asked, or pipe it in.');
-    return line.value;
+    // Windows starts a file or a pipe with a byte order mark.
+    const typed = line.value.replace(/^\ufeff/, '');
+    if (/[\0\ufffd]/.test(typed)) throw new Error('The password is not UTF-8 text.');
+    if (typed !== typed.trim()) throw new Error('The password starts or ends with a space. Remove it.');
+    return typed;
   }
 
   try {

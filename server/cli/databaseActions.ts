@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { dirname } from 'node:path';
 
 import { refuseMissingFile, withDatabase } from './databases';
 import { readSettings } from './settings';
@@ -12,6 +13,7 @@ export function backUp(file: string) {
   if (!source) throw new Error('DATABASE_URL names a PostgreSQL database. Back it up with pg_dump.');
   refuseMissingFile('DATABASE_URL', DATABASE_URL);
   if (existsSync(file)) throw new Error(`${file} exists already. Name a new file.`);
+  if (!existsSync(dirname(file))) throw new Error(`The folder ${dirname(file)} does not exist.`);
 
   backUpSqlite(source, file);
   console.log(`Saved ${source} to ${file}`);

@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
 
 import { credentialsSchema } from '@domain/schemas/seller';
 
@@ -22,13 +23,17 @@ export async function withDatabase<Result>(
   }
 }
 
-export const withServices = (work: (services: Services) => Promise<void>) =>
-  withDatabase('DATABASE_URL', readSettings().DATABASE_URL, (db) => work(createServices({ db })));
+export function withServices(work: (services: Services) => Promise<void>, { mayCreate = false } = {}) {
+  const { DATABASE_URL } = readSettings();
+  if (!mayCreate) refuseMissingFile('DATABASE_URL', DATABASE_URL);
+  return withDatabase('DATABASE_URL', DATABASE_URL, (db) => work(createServices({ db })));
+}
 
-/** Opening a mistyped path would make an empty database, and copying that would look like success. */
+/** A mistyped path or the wrong folder would make an empty database, and copying that would look like success. */
 export function refuseMissingFile(name: string, url: string) {
   const path = sqlitePath(url);
-  if (path && !existsSync(path)) throw new Error(`${name} names the file ${path}, which does not exist.`);
+  if (path && !existsSync(path))
+    throw new Error(`${name} names the file ${resolve(path)}, which does not exist.`);
 }
 
 export async function findSeller(db: Database, emailOrId: string) {

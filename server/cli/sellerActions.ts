@@ -12,27 +12,33 @@ import { addDocument, newDocumentSchema } from '../documents/addDocument';
 export async function add(options: object) {
   const shop = checkInput(newSellerSchema.omit({ password: true }), options);
   const account = checkInput(newSellerSchema, { ...shop, password: await askPassword() });
-  await withServices(async (services) => {
-    const { email, id } = await addSeller(services, account);
-    console.log(`Added ${email} with the id ${id}`);
-  });
+  await withServices(
+    async (services) => {
+      const { email, id } = await addSeller(services, account);
+      console.log(`Added ${email} with the id ${id}`);
+    },
+    { mayCreate: true },
+  );
 }
 
 export const list = () =>
-  withServices(async ({ db }) => {
-    let cursor: string | undefined;
-    do {
-      const { items, next } = await listAccounts(db, { cursor });
-      if (items.length === 0)
-        console.error('There are no sellers yet. Issue an account with: gerla seller add');
-      for (const { id, locked, canton, email, shopName } of items) {
-        console.log(
-          [id, locked ? 'locked' : 'active', canton, email, shopName.replace(/\s/g, ' ')].join('\t'),
-        );
-      }
-      cursor = next ?? undefined;
-    } while (cursor);
-  });
+  withServices(
+    async ({ db }) => {
+      let cursor: string | undefined;
+      do {
+        const { items, next } = await listAccounts(db, { cursor });
+        if (items.length === 0)
+          console.error('There are no sellers yet. Issue an account with: gerla seller add');
+        for (const { id, locked, canton, email, shopName } of items) {
+          console.log(
+            [id, locked ? 'locked' : 'active', canton, email, shopName.replace(/\s/g, ' ')].join('\t'),
+          );
+        }
+        cursor = next ?? undefined;
+      } while (cursor);
+    },
+    { mayCreate: true },
+  );
 
 const edit = (emailOrId: string, askEdit: () => Promise<object> | object, outcome: string) =>
   withServices(async (services) => {

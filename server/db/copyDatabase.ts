@@ -39,11 +39,13 @@ async function copyTable(source: Database, target: Database, table: Table): Prom
   }
 }
 
+const hasSellers = (db: Database) => db.selectFrom('sellers').select('id').limit(1).executeTakeFirst();
+
 /** Copies one snapshot of everything into an empty database, all or nothing. Returns the number of rows. */
 export async function copyDatabase(from: Database, to: Database): Promise<number> {
-  if (await to.selectFrom('sellers').select('id').limit(1).executeTakeFirst()) {
+  if (await hasSellers(to))
     throw new Error('The target database already holds sellers. Copy into an empty one.');
-  }
+  if (!(await hasSellers(from))) throw new Error('The source database holds no sellers. Check its URL.');
 
   const snapshot = from.transaction().setIsolationLevel('repeatable read');
   return snapshot.execute((source) =>

@@ -81,3 +81,9 @@ test.each(['backup friday.db', 'copy file:gerla.db file:new.db'])(
     expect(readdirSync(gerla.folder)).toEqual(['gerla.js']);
   },
 );
+
+test('a missing folder and an empty source are named as the cause', async () => {
+  await gerla.run('seller list');
+  expect((await gerla.run('backup saved/friday.db')).stderr).toContain('The folder saved does not exist');
+  expect((await gerla.run('copy file:gerla.db file:new.db')).stderr).toContain('holds no sellers');
+});

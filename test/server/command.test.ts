@@ -19,7 +19,7 @@ test('an operator manages an account and its documents while the server runs', a
   const anyone = createClient((await gerla.serve()).url);
   const signIn = (password) => anyone.post('/auth/sign-in', { email: 'vreni@example.ch', password });
 
-  await run(ADD, `${PASSWORD}\r\n`);
+  await run(ADD, `\ufeff${PASSWORD}\r\n`);
   const { accessToken, seller } = await succeeded(signIn(PASSWORD));
 
   writeFileSync(join(gerla.folder, 'march.pdf'), PDF);
@@ -35,6 +35,7 @@ test('an operator manages an account and its documents while the server runs', a
   await run(`seller unlock ${seller.id}`);
   await run('seller password vreni@example.ch', 'without a line break');
   expect(outcome(await signIn('without a line break'))).toBe('200');
+  expect((await gerla.run('seller lock res@example.ch')).stderr).toContain('no seller res@example.ch');
 });
 
 test.each([
@@ -42,7 +43,10 @@ test.each([
   [ADD, undefined, 'No password was given'],
   [ADD, 'short', 'The password: '],
   [`${ADD} --canton Bern`, undefined, '--canton: '],
-  ['seller lock nobody@example.ch', undefined, 'There is no seller nobody@example.ch'],
+  [ADD, `${PASSWORD} \r\n`, 'ends with a space'],
+  [ADD, Buffer.from('grüezi-mitenand', 'latin1'), 'not UTF-8'],
+  ['seller lock vreni@example.ch', undefined, 'gerla.db, which does not exist'],
+  ['copy file://gerla.db file:new.db', undefined, '<from> must be file:PATH'],
 ])('“%s” with the input %j fails with its cause', async (line, input, cause) => {
   expect(await gerla.run(line, { input })).toEqual({
     code: 1,
