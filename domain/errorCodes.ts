@@ -41,5 +41,13 @@ export const ERROR_STATUS = {
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
 /** What is wrong with one field of a 422 answer. */
-export type FieldCode =
-  'required' | 'invalid' | 'too_small' | 'too_large' | 'in_the_past' | 'unsupported_image' | 'damaged_image';
+export const FIELD_CODES = [
+  'required',
+  'invalid',
+  'too_small',
+  'too_large',
+  'in_the_past',
+  'unsupported_image',
+  'damaged_image',
+] as const;
+export type FieldCode = (typeof FIELD_CODES)[number];

@@ -24,6 +24,7 @@ const health = createRoute({
   ...forAnyone,
   method: 'get',
   path: '/health',
+  operationId: 'checkHealth',
   summary: 'Check that the server reaches its database',
   responses: { 200: json(z.object({ status: z.literal('ok') }), 'Ready.'), ...refusals() },
 });

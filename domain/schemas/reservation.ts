@@ -4,7 +4,7 @@ import { LIMITS } from '../limits';
 import { UNITS } from '../quantity';
 import { VERDICTS } from '../scanVerdict';
 import { STATUSES } from '../statusTable';
-import { daySchema, idSchema, instantSchema, textSchema } from './fields';
+import { anyInstantSchema, daySchema, idSchema, instantSchema, omissible, textSchema } from './fields';
 
 const statusSchema = z.enum(STATUSES);
 export const reasonSchema = textSchema(0, LIMITS.reason).nullish();
@@ -63,7 +63,7 @@ export type ReservationFilter = z.infer<typeof reservationFilterSchema>;
 
 /** `at` takes any year: a phone's wrong clock must not cost a hand-over, so the server holds it in range. */
 export const transitionSchema = z
-  .object({ to: statusSchema, reason: reasonSchema, at: z.iso.datetime({ offset: true }).optional() })
+  .object({ to: statusSchema, reason: reasonSchema, at: omissible(anyInstantSchema) })
   .refine(({ to, reason }) => to !== 'cancelled' || Boolean(reason), {
     path: ['reason'],
     error: 'Cancelling needs a reason.',
@@ -72,6 +72,7 @@ export type Transition = z.infer<typeof transitionSchema>;
 
 export const scanResultSchema = z.object({
   verdict: z.enum(VERDICTS),
-  reservation: reservationSchema.nullable(),
+  // The OpenAPI document would render `.nullable()` as a schema that refuses null.
+  reservation: z.union([reservationSchema, z.null()]),
 });
 export type ScanResult = z.infer<typeof scanResultSchema>;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { LANGUAGES } from '../languages';
 import { LIMITS } from '../limits';
-import { idSchema, textSchema } from './fields';
+import { idSchema, omissible, textSchema } from './fields';
 
 const CANTONS = 'AG AI AR BE BL BS FR GE GL GR JU LU NE NW OW SG SH SO SZ TG TI UR VD VS ZG ZH'.split(' ');
 
@@ -14,7 +14,7 @@ export const sellerSchema = z.object({
   accountId: idSchema,
   email: emailSchema.regex(/^[^\s@]+@[^\s@]+$/, 'This is not an e-mail address.'),
   shopName: textSchema(1, LIMITS.shopName),
-  canton: z.string().trim().toUpperCase().pipe(z.enum(CANTONS)),
+  canton: z.string().trim().toUpperCase().pipe(z.enum(CANTONS)).meta({ enum: CANTONS }),
   defaultLocation: textSchema(0, LIMITS.location),
   language: z.enum(LANGUAGES),
   pushToken: textSchema(1, LIMITS.pushToken).nullable(),
@@ -34,7 +34,10 @@ export const newSellerSchema = sellerSchema
   .extend({ password: newPasswordSchema });
 export type NewSeller = z.infer<typeof newSellerSchema>;
 
-export const accountEditSchema = z.object({ locked: z.boolean(), password: newPasswordSchema }).partial();
+export const accountEditSchema = z.object({
+  locked: omissible(z.boolean()),
+  password: omissible(newPasswordSchema),
+});
 export type AccountEdit = z.infer<typeof accountEditSchema>;
 
 export const credentialsSchema = z.object({

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { LIMITS } from '../limits';
 import { endsAfterStart } from '../slots';
-import { idSchema, instantSchema, textSchema } from './fields';
+import { idSchema, instantSchema, omissible, textSchema } from './fields';
 
 const plannedSchema = z.object({
   startsAt: instantSchema,
@@ -24,8 +24,10 @@ export const slotSchema = plannedSchema.extend({
 export type PickupSlot = z.infer<typeof slotSchema>;
 
 export const newSlotsSchema = plannedSchema
-  .extend({ repeatWeeks: z.int().min(1).max(LIMITS.repeatWeeks) })
-  .partial({ note: true, repeatWeeks: true })
+  .extend({
+    note: omissible(plannedSchema.shape.note),
+    repeatWeeks: omissible(z.int().min(1).max(LIMITS.repeatWeeks)),
+  })
   .refine(endsAfterStart, { path: ['endsAt'], error: 'A slot must end after it starts.' });
 export type NewSlots = z.infer<typeof newSlotsSchema>;
 

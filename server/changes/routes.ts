@@ -14,6 +14,7 @@ export const changeRoutes = createRouter<SellerEnv>().openapi(
     ...forSeller,
     method: 'get',
     path: '/changes',
+    operationId: 'readChanges',
     summary: 'Read all that changed after a revision',
     description:
       '`since` is the `revision` of a list or of the last answer. After a 410, load the lists again.',

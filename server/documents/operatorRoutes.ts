@@ -5,7 +5,7 @@ import { documentSchema } from '@domain/schemas/document';
 
 import { addDocument, newDocumentSchema } from './addDocument';
 import { forOperator, operatorWriter, requireOperator } from '../http/access';
-import { limitUpload } from '../http/bodyLimits';
+import { limitUpload } from '../http/bodyChecks';
 import { formBody, idParam, json, keyHeader, refusals } from '../http/describe';
 import { createRouter } from '../http/router';
 
@@ -15,6 +15,7 @@ export const operatorDocumentRoutes = createRouter().openapi(
     middleware: [requireOperator, limitUpload(LIMITS.documentBytes)],
     method: 'post',
     path: '/operator/sellers/{id}/documents',
+    operationId: 'addDocument',
     summary: 'Give a seller a statement, invoice or credit note as a PDF',
     request: { params: idParam, headers: keyHeader, body: formBody(newDocumentSchema) },
     responses: { 201: json(documentSchema, 'The document.'), ...refusals('not_found') },

@@ -16,6 +16,7 @@ export const documentRoutes = createRouter<SellerEnv>()
       ...forSeller,
       method: 'get',
       path: '/documents',
+      operationId: 'listDocuments',
       summary: 'List the documents',
       request: { query: queryOf(pagingSchema) },
       responses: { 200: json(pageSchema(documentSchema), 'Documents, latest period first.'), ...refusals() },
@@ -30,6 +31,7 @@ export const documentRoutes = createRouter<SellerEnv>()
       ...forSeller,
       method: 'get',
       path: '/documents/{id}',
+      operationId: 'readDocument',
       summary: 'Read a document, with a fresh link',
       request: { params: idParam },
       responses: { 200: json(documentSchema, 'The document.'), ...refusals('not_found') },
@@ -42,6 +44,7 @@ export const documentFileRoutes = createRouter().openapi(
     ...forAnyone,
     method: 'get',
     path: '/documents/{id}/file',
+    operationId: 'fetchDocumentFile',
     summary: 'Fetch a PDF by its signed `fileUrl`',
     request: {
       params: idParam,

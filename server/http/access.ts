@@ -1,7 +1,7 @@
 import type { Context, MiddlewareHandler } from 'hono';
 import { createMiddleware } from 'hono/factory';
 
-import { limitJson } from './bodyLimits';
+import { limitJson, requireUtf8 } from './bodyChecks';
 import type { AppEnv } from './router';
 import { type Caller, findCaller } from '../accounts/caller';
 import { type Scope, type Write, writeForSeller, type Writer } from '../db/write';
@@ -12,7 +12,7 @@ export interface SellerEnv extends AppEnv {
   Variables: AppEnv['Variables'] & { caller: Caller };
 }
 
-const bearerToken = (c: Context) => /^Bearer +(\S+)$/i.exec(c.req.header('Authorization') ?? '')?.[1];
+const bearerToken = (c: Context) => /^Bearer +(.+)$/i.exec(c.req.header('Authorization') ?? '')?.[1];
 
 export const requireSeller = createMiddleware<SellerEnv>(async (c, next) => {
   const token = bearerToken(c);
@@ -32,17 +32,19 @@ export const requireOperator = createMiddleware<AppEnv>(async (c, next) => {
 });
 
 function guardedBy(scheme: 'seller' | 'operator', guard: MiddlewareHandler) {
-  return { tags: [scheme], security: [{ [scheme]: [] }], middleware: [guard, limitJson] };
+  return { tags: [scheme], security: [{ [scheme]: [] }], middleware: [guard, limitJson, requireUtf8] };
 }
 
 /** Every route starts from one of these three, which says who may call it. */
 export const forSeller = guardedBy('seller', requireSeller);
 export const forOperator = guardedBy('operator', requireOperator);
-export const forAnyone = { tags: ['public'], security: [], middleware: [limitJson] };
+export const forAnyone = { tags: ['public'], security: [], middleware: [limitJson, requireUtf8] };
 
 function writerFor<Env extends AppEnv>(c: Context<Env>, caller: string): Writer {
   const key = c.req.header('Idempotency-Key');
-  const requestKey = key ? { caller, key, request: `${c.req.method} ${c.req.path}` } : undefined;
+  // An id may come in either case.
+  const request = `${c.req.method} ${c.req.path.toLowerCase()}`;
+  const requestKey = key ? { caller, key, request } : undefined;
   return { ...c.var.services, requestKey };
 }
 

@@ -3,13 +3,16 @@ import mapValues from 'lodash/mapValues';
 import omitBy from 'lodash/omitBy';
 import { z } from 'zod';
 
-import { ERROR_STATUS, type ErrorCode } from '@domain/errorCodes';
+import { ERROR_STATUS, type ErrorCode, FIELD_CODES } from '@domain/errorCodes';
 import { idSchema } from '@domain/schemas/fields';
 
 export const errorSchema = z.object({
   code: z.enum(Object.keys(ERROR_STATUS)),
   message: z.string(),
-  fields: z.record(z.string(), z.string()).optional().describe('With 422: what is wrong with each field.'),
+  fields: z
+    .record(z.string(), z.enum(FIELD_CODES))
+    .optional()
+    .describe('With 422: what is wrong with each field.'),
   record: z.looseObject({}).optional().describe('With 409: the server’s record, or the one in the way.'),
   openReservations: z.int().optional().describe('With `offer_reserved`.'),
   retryAfterSeconds: z.int().optional().describe('With `too_many_attempts`.'),

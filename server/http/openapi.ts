@@ -12,10 +12,12 @@ import { compressedJson } from './compressedJson';
 import { errorSchema } from './describe';
 import type { AppEnv } from './router';
 import { version } from '../../package.json';
+import { accountSchema } from '../accounts/sellers';
 
 /** Named, so that a generated client has one type for each. */
 const NAMED_SCHEMAS = {
   Seller: sellerSchema,
+  Account: accountSchema,
   Offer: offerSchema,
   Photo: photoSchema,
   PickupSlot: slotSchema,
@@ -24,6 +26,12 @@ const NAMED_SCHEMAS = {
   Error: errorSchema,
 };
 for (const [id, schema] of Object.entries(NAMED_SCHEMAS)) z.globalRegistry.add(schema, { id });
+
+const CONVENTIONS = `- Amounts are whole rappen, instants are UTC, and a day is a calendar day in Europe/Zurich.
+- A list comes in pages: send its \`next\` as \`cursor\` until it is null.
+- A field left out of a PUT keeps its value.
+- The URLs of photos and documents are relative to the server, and need no token.
+- Another seller’s record is 404.`;
 
 /** Serves the description of the routes, made from the schemas that validate them. */
 export function serveOpenApi(api: OpenAPIHono<AppEnv>) {
@@ -42,8 +50,7 @@ export function serveOpenApi(api: OpenAPIHono<AppEnv>) {
       info: {
         title: 'Gerla',
         version,
-        description:
-          'Amounts are whole rappen, instants are UTC, and a day is a calendar day in Europe/Zurich.',
+        description: CONVENTIONS,
       },
       servers: [{ url: '/api' }],
     }),

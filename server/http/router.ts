@@ -1,6 +1,7 @@
 import type { HttpBindings } from '@hono/node-server';
 import { OpenAPIHono } from '@hono/zod-openapi';
 import get from 'lodash/get';
+import isNil from 'lodash/isNil';
 import type { z } from 'zod';
 
 import type { FieldCode } from '@domain/errorCodes';
@@ -17,7 +18,7 @@ export interface AppEnv {
 function fieldCode(issue: z.core.$ZodIssue, input: unknown): FieldCode {
   if (issue.code === 'too_small') return 'too_small';
   if (issue.code === 'too_big') return 'too_large';
-  return issue.path.length > 0 && get(input, issue.path) === undefined ? 'required' : 'invalid';
+  return issue.path.length > 0 && isNil(get(input, issue.path)) ? 'required' : 'invalid';
 }
 
 function invalidInput({ issues }: z.ZodError, input: unknown) {

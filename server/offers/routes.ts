@@ -16,6 +16,7 @@ export const offerRoutes = createRouter<SellerEnv>()
       ...forSeller,
       method: 'get',
       path: '/offers',
+      operationId: 'listOffers',
       summary: 'List the offers',
       request: { query: queryOf(pagingSchema) },
       responses: { 200: json(pageSchema(offerSchema), 'Offers, oldest first.'), ...refusals() },
@@ -30,6 +31,7 @@ export const offerRoutes = createRouter<SellerEnv>()
       ...forSeller,
       method: 'put',
       path: '/offers/{id}',
+      operationId: 'saveOffer',
       summary: 'Create or change an offer',
       description:
         'A new offer needs `name` and `priceRappen`. A field left out keeps its value. Send `stock` with `baseStock`, the figure that the edit began from.',
@@ -46,6 +48,7 @@ export const offerRoutes = createRouter<SellerEnv>()
       ...forSeller,
       method: 'delete',
       path: '/offers/{id}',
+      operationId: 'deleteOffer',
       summary: 'Delete an offer with its photos',
       request: { params: idParam, headers: keyHeader },
       responses: { ...noContent, ...refusals('not_found', 'offer_reserved') },

@@ -17,7 +17,7 @@ import {
   sellerScope,
   sellerWrite,
 } from '../http/access';
-import { limitUpload } from '../http/bodyLimits';
+import { limitUpload } from '../http/bodyChecks';
 import {
   binary,
   fileSchema,
@@ -39,6 +39,7 @@ export const photoRoutes = createRouter<SellerEnv>()
       middleware: [requireSeller, limitUpload(LIMITS.photoBytes)],
       method: 'post',
       path: '/offers/{id}/photos',
+      operationId: 'addPhoto',
       summary: 'Add a JPEG, PNG or WebP photo to an offer',
       description: 'With an `id`, a repeat makes no duplicate.',
       request: {
@@ -71,6 +72,7 @@ export const photoRoutes = createRouter<SellerEnv>()
       ...forSeller,
       method: 'delete',
       path: '/offers/{id}/photos/{photoId}',
+      operationId: 'removePhoto',
       summary: 'Remove a photo, or withdraw one that is still on its way',
       request: { params: idParam.extend({ photoId: idSchema }), headers: keyHeader },
       responses: { ...noContent, ...refusals('not_found') },
@@ -87,6 +89,7 @@ export const photoFileRoutes = createRouter().openapi(
     ...forAnyone,
     method: 'get',
     path: '/photos/{fileId}/{name}',
+    operationId: 'fetchPhotoFile',
     summary: 'Fetch a photo by its `url` or `thumbnailUrl`',
     request: {
       params: z.object({

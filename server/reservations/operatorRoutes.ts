@@ -10,7 +10,7 @@ import { placeReservation } from './placeReservation';
 import { requireAnyReservation } from './reservations';
 import { readShop } from './shop';
 import { forOperator, operatorWriter } from '../http/access';
-import { allowNoBody } from '../http/bodyLimits';
+import { allowNoBody } from '../http/bodyChecks';
 import { compressedJson } from '../http/compressedJson';
 import { idParam, json, jsonBody, keyHeader, refusals } from '../http/describe';
 import { createRouter } from '../http/router';
@@ -23,6 +23,7 @@ export const operatorReservationRoutes = createRouter()
       ...forOperator,
       method: 'get',
       path: '/operator/sellers/{id}/shop',
+      operationId: 'readShop',
       summary: 'Read what a customer can reserve now',
       request: { params: idParam },
       responses: {
@@ -40,7 +41,10 @@ export const operatorReservationRoutes = createRouter()
       ...forOperator,
       method: 'post',
       path: '/operator/reservations',
+      operationId: 'placeReservation',
       summary: 'Reserve for a customer, all or nothing',
+      description:
+        'A quantity counts in its offer’s unit: whole for `piece` and `bunch`, else with up to three decimals. The customer’s QR code holds the answer’s `qrToken` and nothing else.',
       request: { headers: keyHeader, body: jsonBody(newReservationSchema) },
       responses: {
         201: json(reservationSchema, 'The pending reservation, priced by the server.'),
@@ -54,6 +58,7 @@ export const operatorReservationRoutes = createRouter()
       ...forOperator,
       method: 'get',
       path: '/operator/reservations/{id}',
+      operationId: 'readAnyReservation',
       summary: 'Read any seller’s reservation',
       request: { params: idParam },
       responses: { 200: json(reservationSchema, 'The reservation.'), ...refusals('not_found') },
@@ -66,6 +71,7 @@ export const operatorReservationRoutes = createRouter()
       middleware: [allowNoBody, ...forOperator.middleware],
       method: 'post',
       path: '/operator/reservations/{id}/cancel',
+      operationId: 'cancelForCustomer',
       summary: 'Cancel for the customer',
       request: {
         params: idParam,

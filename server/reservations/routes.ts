@@ -1,6 +1,7 @@
 import { createRoute } from '@hono/zod-openapi';
 import { z } from 'zod';
 
+import { omissible } from '@domain/schemas/fields';
 import { pageSchema, pagingSchema } from '@domain/schemas/page';
 import {
   reservationFilterSchema,
@@ -17,8 +18,7 @@ import { idParam, json, jsonBody, keyHeader, queryOf, refusals } from '../http/d
 import { createRouter } from '../http/router';
 
 const scannedSchema = z
-  .object({ token: z.string(), code: z.string() })
-  .partial()
+  .object({ token: omissible(z.string()), code: omissible(z.string()) })
   .refine(({ token, code }) => token !== undefined || code !== undefined, {
     path: ['token'],
     error: 'A scan needs a token or a code.',
@@ -30,6 +30,7 @@ export const reservationRoutes = createRouter<SellerEnv>()
       ...forSeller,
       method: 'get',
       path: '/reservations',
+      operationId: 'listReservations',
       summary: 'List and search the reservations',
       description: 'Days mean the day on which the slot starts. `q` searches codes and customer names.',
       request: { query: queryOf(reservationFilterSchema.extend(pagingSchema.shape)) },
@@ -48,6 +49,7 @@ export const reservationRoutes = createRouter<SellerEnv>()
       ...forSeller,
       method: 'get',
       path: '/reservations/{id}',
+      operationId: 'readReservation',
       summary: 'Read a reservation',
       request: { params: idParam },
       responses: { 200: json(reservationSchema, 'The reservation.'), ...refusals('not_found') },
@@ -59,6 +61,7 @@ export const reservationRoutes = createRouter<SellerEnv>()
       ...forSeller,
       method: 'post',
       path: '/reservations/{id}/transition',
+      operationId: 'moveReservation',
       summary: 'Move a reservation to another status',
       description:
         'Cancelling needs a reason. `at` is when the seller acted, held between the last history entry and now.',
@@ -79,6 +82,7 @@ export const reservationRoutes = createRouter<SellerEnv>()
       ...forSeller,
       method: 'post',
       path: '/scan',
+      operationId: 'scan',
       summary: 'Judge a QR token or a typed code, changing nothing',
       request: { body: jsonBody(scannedSchema) },
       responses: {

@@ -18,6 +18,7 @@ export const slotRoutes = createRouter<SellerEnv>()
       ...forSeller,
       method: 'get',
       path: '/slots',
+      operationId: 'listSlots',
       summary: 'List the slots that start on the days `from` to `to`',
       request: {
         query: queryOf(pagingSchema.extend({ from: daySchema.optional(), to: daySchema.optional() })),
@@ -34,6 +35,7 @@ export const slotRoutes = createRouter<SellerEnv>()
       ...forSeller,
       method: 'post',
       path: '/slots',
+      operationId: 'createSlots',
       summary: 'Create a slot or a weekly series, all or nothing',
       description: '`repeatWeeks` counts the first slot too. Repeats keep the Zurich wall-clock times.',
       request: { headers: keyHeader, body: jsonBody(newSlotsSchema) },
@@ -49,6 +51,7 @@ export const slotRoutes = createRouter<SellerEnv>()
       ...forSeller,
       method: 'get',
       path: '/slots/{id}',
+      operationId: 'readSlot',
       summary: 'Read a slot',
       request: { params: idParam },
       responses: {
@@ -63,6 +66,7 @@ export const slotRoutes = createRouter<SellerEnv>()
       ...forSeller,
       method: 'put',
       path: '/slots/{id}',
+      operationId: 'editSlot',
       summary: 'Change, open or close a slot',
       request: { params: idParam, headers: keyHeader, body: jsonBody(slotEditSchema) },
       responses: {
@@ -80,6 +84,7 @@ export const slotRoutes = createRouter<SellerEnv>()
       ...forSeller,
       method: 'delete',
       path: '/slots/{id}',
+      operationId: 'deleteSlot',
       summary: 'Delete a slot, and with `following` the later ones of its series',
       request: {
         params: idParam,

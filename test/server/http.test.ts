@@ -43,6 +43,7 @@ test('a browser on another origin may send a token and a key', async () => {
 test('a body that is not JSON is 400, and one that is too large 413, with or without a declared length', async () => {
   expect(await postRaw('{"email":')).toBe('400 malformed_body');
   expect(await postRaw('email=a', 'application/x-www-form-urlencoded')).toBe('400 malformed_body');
+  expect(await postRaw(Buffer.from('{"email":"käthi"}', 'latin1'))).toBe('400 malformed_body');
   expect(await postRaw('[]')).toBe('422 invalid_input');
 
   const oversized = JSON.stringify({ email: 'x'.repeat(70_000) });
@@ -91,6 +92,19 @@ test('the OpenAPI document names the records, and its patterns take real values'
   });
   expect(body.components.schemas.Reservation.type).toBe('object');
   expect('käthi@example.ch').toMatch(new RegExp(body.components.schemas.Seller.properties.email.pattern));
+});
+
+test('a client made from the OpenAPI document has a name for each call, and takes a scan without a reservation', async () => {
+  const { paths, components } = (await server.anyone.get('/openapi.json')).body;
+  const names = Object.values(paths)
+    .flatMap(Object.values)
+    .map(({ operationId }) => operationId);
+  expect(names).toEqual([...new Set(names.filter(Boolean))]);
+
+  const { reservation } = paths['/scan'].post.responses[200].content['application/json'].schema.properties;
+  expect(reservation).toEqual({ anyOf: [{ $ref: '#/components/schemas/Reservation' }, { type: 'null' }] });
+  expect(components.schemas.Seller.properties.canton.enum).toContain('BE');
+  expect(components.schemas.PickupSlot.properties.startsAt).toEqual({ type: 'string', format: 'date-time' });
 });
 
 test('every request is logged as JSON, without tokens, passwords or customer details', async () => {
