@@ -15,8 +15,28 @@ const phone = (platform) => ({
   testEnvironment: '<rootDir>/test/phone/environment.js',
   testMatch: ['**/*.phone.test.ts?(x)'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phone/mocks.ts'],
+  // Babel is slow, and runs once for each platform. These libraries need none of its plugins.
+  transform: {
+    '/node_modules/react-native-(reanimated|calendars|draggable-flatlist)/.*\\.[jt]sx?$': [
+      '@swc/jest',
+      {
+        jsc: {
+          target: 'es2022',
+          parser: { syntax: 'typescript', tsx: true },
+          transform: { react: { runtime: 'automatic' }, useDefineForClassFields: false },
+        },
+      },
+    ],
+  },
+  transformIgnorePatterns: [
+    ...require('jest-expo/jest-preset').transformIgnorePatterns,
+    // Plain CommonJS already.
+    '/node_modules/([^/]+/lib/commonjs|expo/virtual/streams|expo-router/build)',
+  ],
   moduleNameMapper: {
     ...aliases,
+    // The entry that Metro takes. React warns of the other's old JSX transform.
+    '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
     // Jest cannot load the ES modules that lucide offers to React Native.
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },

@@ -1,3 +1,6 @@
+// Babel would write this into expo-router, which skips it.
+Object.assign(process.env, { EXPO_OS: jest.requireActual('react-native').Platform.OS });
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
 jest.mock('@gorhom/bottom-sheet', () => ({
@@ -16,6 +19,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureParentSize: box(844),
     measureFirstChildLayout: box(844),
     measureItemLayout: box(60),
+  };
+});
+
+// react-native-draggable-flatlist still uses InteractionManager.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
+  const warnOnce = jest.requireActual('react-native/Libraries/Utilities/warnOnce').default;
+  return {
+    __esModule: true,
+    default: (key, message) => key === 'interaction-manager-deprecated' || warnOnce(key, message),
   };
 });
 

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup } from '@testing-library/react-native';
+import { act, cleanupAsync } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { account } from '@/stores/account';
@@ -49,7 +49,7 @@ export function phoneForEachTest() {
 
     /** Ends the app as the system would. What it stored is there at the next `open`. */
     async quit() {
-      cleanup();
+      await cleanupAsync();
       await account.close();
     },
   };

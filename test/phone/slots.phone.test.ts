@@ -40,7 +40,7 @@ test('a slot is planned, then closed without signal', async () => {
 
   phone.setOnline(false);
   await press(/^Open for bookings/, 'switch');
-  await screen.findByRole('button', { name: /09:00–12:30.*closed/ });
+  expect(screen.getByRole('button', { name: '09:00–12:30' })).toHaveTextContent(/closed/);
 
   phone.setOnline(true);
   await phone.wait(30_000);
