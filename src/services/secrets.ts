@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
 /** Readable while the queue drains in a locked pocket, and left out of backups to another phone. */
@@ -9,8 +10,12 @@ export interface Secrets {
   remove(key: string): Promise<void>;
 }
 
+/** iOS keeps the keychain when the app is deleted. A secret counts only with its mark, which goes with the app. */
 export const secrets: Secrets = {
-  read: (key) => SecureStore.getItemAsync(key, OPTIONS),
-  write: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+  read: async (key) => (await AsyncStorage.getItem(key)) && SecureStore.getItemAsync(key, OPTIONS),
+  async write(key, value) {
+    await SecureStore.setItemAsync(key, value, OPTIONS);
+    if (!(await AsyncStorage.getItem(key))) await AsyncStorage.setItem(key, 'in the secure store');
+  },
   remove: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
 };

@@ -28,3 +28,11 @@ test('a sign-in is kept in the secure store alone, and lasts a restart without s
   await phone.open('/settings', null);
   expect(screen).toHavePathname('/settings');
 });
+
+test('deleting the app signs out, although iOS keeps the keychain', async () => {
+  await phone.open('/settings');
+  await phone.quit();
+  await AsyncStorage.clear();
+  await phone.open('/settings', null);
+  expect(screen).toHavePathname('/sign-in');
+});
