@@ -1,6 +1,7 @@
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, type NetworkState } from 'expo-network';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import type { Shop } from '@/sync/shop';
 
@@ -9,7 +10,12 @@ export function useKeepCurrent(shop: Shop) {
   useEffect(() => {
     shop.setInView(AppState.currentState !== 'background');
     const appState = AppState.addEventListener('change', (state) => shop.setInView(state === 'active'));
-    const network = addNetworkStateListener(() => void shop.tryNow());
+    let known: NetworkState | undefined;
+    // Android repeats the state whenever the signal's strength changes, also in a pocket.
+    const network = addNetworkStateListener((state) => {
+      if (!shallow(state, known)) void shop.tryNow();
+      known = state;
+    });
     return () => {
       appState.remove();
       network.remove();

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addNetworkStateListener } from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
 
 import { account } from '@/stores/account';
@@ -26,6 +27,15 @@ test('a hand-over waits through a restart, and its refusal becomes a notice', as
   phone.setOnline(true);
   fireEvent.press(screen.getByRole('button', { name: 'Try now' }));
   expect(await screen.findByRole('button', { name: 'Call Käthi Müller' }, PATIENCE)).toBeOnTheScreen();
+});
+
+test('a new network is tried at once, and a mere change in its strength is not', async () => {
+  await phone.open('/sync');
+  const tryNow = jest.spyOn(account.store.getState().shop, 'tryNow');
+  const [report] = addNetworkStateListener.mock.lastCall;
+  for (const type of ['CELLULAR', 'CELLULAR', 'CELLULAR', 'WIFI']) report({ type, isConnected: true });
+  await phone.wait();
+  expect(tryNow).toHaveBeenCalledTimes(2);
 });
 
 test('the secure store gets each renewed token, and keeps none after signing out', async () => {
