@@ -2,7 +2,13 @@
 import 'tsx/cjs';
 
 import type { ConfigContext, ExpoConfig } from 'expo/config';
-import { AndroidConfig, type ConfigPlugin, withEntitlementsPlist, withPlugins } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  type ConfigPlugin,
+  withDangerousMod,
+  withEntitlementsPlist,
+  withPlugins,
+} from 'expo/config-plugins';
 import mapValues from 'lodash/mapValues';
 
 import { common as de } from './locales/de/common';
@@ -26,6 +32,7 @@ const config: ExpoConfig = {
   scheme: 'gerla',
   version,
   userInterfaceStyle: 'automatic',
+  primaryColor: lightColors.brand,
   icon: './assets/icon.png',
   locales,
   ios: {
@@ -85,5 +92,19 @@ const withoutNotifications: ConfigPlugin = (app) =>
     ['android.permission.POST_NOTIFICATIONS', 'android.permission.RECEIVE_BOOT_COMPLETED'],
   );
 
+/** An app built without the address could only ever say that there is no network. */
+const withBackendRequired: ConfigPlugin<'ios' | 'android'> = (app, platform) =>
+  withDangerousMod(app, [
+    platform,
+    (project) => {
+      if (/^https?:\/\//.test(process.env.EXPO_PUBLIC_API_URL ?? '')) return project;
+      throw new Error('Set EXPO_PUBLIC_API_URL in .env.local, for example to https://gerla.example.ch/api');
+    },
+  ]);
+
 export default ({ config: base }: ConfigContext) =>
-  (process.env.GERLA_PUSH_CHANNEL ? withNotifications : withoutNotifications)({ ...base, ...config });
+  withPlugins({ ...base, ...config }, [
+    process.env.GERLA_PUSH_CHANNEL ? withNotifications : withoutNotifications,
+    [withBackendRequired, 'ios'],
+    [withBackendRequired, 'android'],
+  ]);
