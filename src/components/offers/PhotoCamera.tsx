@@ -71,6 +71,7 @@ export function PhotoCamera({ album: { photos, add }, onClose }: PhotoCameraProp
         <CameraView
           ref={camera}
           facing="back"
+          responsiveOrientationWhenOrientationLocked
           style={StyleSheet.absoluteFill}
           onCameraReady={() => setReady(true)}
           onMountError={access.fail}
