@@ -28,7 +28,8 @@ const toJpeg = (bytes: Buffer, longSide: number) =>
   sharp(bytes, { autoOrient: true, failOn: 'error' })
     .resize(longSide, longSide, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: 82 })
+    // Optimised coding saves a few per cent, but holds the whole picture, and every thread then keeps that memory.
+    .jpeg({ quality: 82, optimiseCoding: false })
     .toBuffer({ resolveWithObject: true })
     .catch(refuseAsDamaged);
 
