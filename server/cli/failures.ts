@@ -13,9 +13,18 @@ export const blame =
     throw new Error(`${culprit}: ${describeFailure(error).split('\n', 1)}`);
   };
 
+/** All that a command takes is text. */
+const inPlainWords: z.core.$ZodErrorMap = (issue) => {
+  if (issue.code === 'invalid_value') return `It must be one of ${issue.values.join(', ')}.`;
+  if (issue.code === 'too_big') return `It can have at most ${issue.maximum} characters.`;
+  if (issue.code === 'too_small')
+    return issue.input ? `It needs at least ${issue.minimum} characters.` : 'It is empty.';
+  return undefined;
+};
+
 /** Checks a command's input by the schema of its operator route, and names what is wrong as it was typed. */
 export function checkInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.infer<Schema> {
-  const result = schema.safeParse(input);
+  const result = schema.safeParse(input, { error: inPlainWords });
   if (result.success) return result.data;
 
   const nameOf = (field: string) => (field === 'password' ? 'The password' : `--${kebabCase(field)}`);

@@ -28,7 +28,9 @@ export const list = () =>
       do {
         const { items, next } = await listAccounts(db, { cursor });
         if (items.length === 0)
-          console.error('There are no sellers yet. Issue an account with: gerla seller add');
+          console.error(
+            'DATABASE_URL names a database with no sellers. Issue an account with: gerla seller add',
+          );
         for (const { id, locked, canton, email, shopName } of items) {
           console.log(
             [id, locked ? 'locked' : 'active', canton, email, shopName.replace(/\s/g, ' ')].join('\t'),

@@ -41,8 +41,8 @@ test('an operator manages an account and its documents while the server runs', a
 test.each([
   [`${ADD} --password ${PASSWORD}`, undefined, "unknown option '--password'"],
   [ADD, undefined, 'No password was given'],
-  [ADD, 'short', 'The password: '],
-  [`${ADD} --canton Bern`, undefined, '--canton: '],
+  [ADD, 'short', 'The password: It needs at least 8 characters.'],
+  [`${ADD} --canton Bern`, undefined, '--canton: It must be one of AG, AI'],
   [ADD, `${PASSWORD} \r\n`, 'ends with a space'],
   [ADD, Buffer.from('grüezi-mitenand', 'latin1'), 'not UTF-8'],
   ['seller lock vreni@example.ch', undefined, 'gerla.db, which does not exist'],
