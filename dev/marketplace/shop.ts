@@ -53,7 +53,7 @@ export async function openShop(
   const added = { offers: [] as Offer[], slots: [] as PickupSlot[], reservations: 0 };
 
   async function addOffer(wish: OfferEdit = {}) {
-    const defaults = { name: 'Sourdough loaf', priceRappen: 760, unit: 'piece', category: 'other' };
+    const defaults = { name: 'Sourdough loaf', priceRappen: 760 };
     const offer = await api.put<Offer>(`/offers/${randomUUID()}`, { ...defaults, ...wish });
     added.offers.push(offer);
     return offer;

@@ -5,8 +5,7 @@ import { documentSchema } from '@domain/schemas/document';
 import { pageSchema, pagingSchema } from '@domain/schemas/page';
 
 import { followLink, listDocuments, requireDocument } from './documents';
-import { forAnyone, forSeller, type SellerEnv, sellerScope } from '../http/access';
-import { compressedJson } from '../http/compressedJson';
+import { answerPage, forAnyone, forSeller, type SellerEnv, sellerScope } from '../http/access';
 import { binary, idParam, json, queryOf, refusals } from '../http/describe';
 import { createRouter } from '../http/router';
 
@@ -21,10 +20,7 @@ export const documentRoutes = createRouter<SellerEnv>()
       request: { query: queryOf(pagingSchema) },
       responses: { 200: json(pageSchema(documentSchema), 'Documents, latest period first.'), ...refusals() },
     }),
-    async (c) => {
-      const page = await listDocuments(sellerScope(c), c.req.valid('query'));
-      return compressedJson(c, { ...page, revision: c.var.caller.revision });
-    },
+    async (c) => answerPage(c, await listDocuments(sellerScope(c), c.req.valid('query'))),
   )
   .openapi(
     createRoute({

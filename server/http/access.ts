@@ -1,7 +1,10 @@
 import type { Context, MiddlewareHandler } from 'hono';
 import { createMiddleware } from 'hono/factory';
 
+import type { Page } from '@domain/schemas/page';
+
 import { limitJson, requireUtf8 } from './bodyChecks';
+import { compressedJson } from './compressedJson';
 import type { AppEnv } from './router';
 import { type Caller, findCaller } from '../accounts/caller';
 import { type Scope, type Write, writeForSeller, type Writer } from '../db/write';
@@ -60,3 +63,7 @@ export function sellerScope(c: Context<SellerEnv>): Scope {
   const { services, caller } = c.var;
   return { db: services.db, sellerId: caller.seller.id, now: services.now() };
 }
+
+/** Adds the revision from which the signed-in seller can follow the list's changes. */
+export const answerPage = <Item>(c: Context<SellerEnv>, page: Omit<Page<Item>, 'revision'>) =>
+  compressedJson(c, { ...page, revision: c.var.caller.revision });

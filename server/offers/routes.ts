@@ -5,8 +5,7 @@ import { pageSchema, pagingSchema } from '@domain/schemas/page';
 
 import { deleteOffer, saveOffer } from './editOffer';
 import { listOffers } from './offers';
-import { forSeller, type SellerEnv, sellerScope, sellerWrite } from '../http/access';
-import { compressedJson } from '../http/compressedJson';
+import { answerPage, forSeller, type SellerEnv, sellerScope, sellerWrite } from '../http/access';
 import { idParam, json, jsonBody, keyHeader, noContent, queryOf, refusals } from '../http/describe';
 import { createRouter } from '../http/router';
 
@@ -21,10 +20,7 @@ export const offerRoutes = createRouter<SellerEnv>()
       request: { query: queryOf(pagingSchema) },
       responses: { 200: json(pageSchema(offerSchema), 'Offers, oldest first.'), ...refusals() },
     }),
-    async (c) => {
-      const page = await listOffers(sellerScope(c), c.req.valid('query'));
-      return compressedJson(c, { ...page, revision: c.var.caller.revision });
-    },
+    async (c) => answerPage(c, await listOffers(sellerScope(c), c.req.valid('query'))),
   )
   .openapi(
     createRoute({

@@ -12,8 +12,7 @@ import {
 
 import { moveReservation } from './moveReservation';
 import { listReservations, requireReservation, scan } from './reservations';
-import { forSeller, type SellerEnv, sellerScope, sellerWrite } from '../http/access';
-import { compressedJson } from '../http/compressedJson';
+import { answerPage, forSeller, type SellerEnv, sellerScope, sellerWrite } from '../http/access';
 import { idParam, json, jsonBody, keyHeader, queryOf, refusals } from '../http/describe';
 import { createRouter } from '../http/router';
 
@@ -39,10 +38,7 @@ export const reservationRoutes = createRouter<SellerEnv>()
         ...refusals(),
       },
     }),
-    async (c) => {
-      const page = await listReservations(sellerScope(c), c.req.valid('query'));
-      return compressedJson(c, { ...page, revision: c.var.caller.revision });
-    },
+    async (c) => answerPage(c, await listReservations(sellerScope(c), c.req.valid('query'))),
   )
   .openapi(
     createRoute({

@@ -7,8 +7,7 @@ import { newSlotsSchema, slotEditSchema, slotSchema } from '@domain/schemas/slot
 
 import { createSlots, deleteSlot, editSlot } from './planSlots';
 import { listSlots, requireSlot } from './slots';
-import { forSeller, type SellerEnv, sellerScope, sellerWrite } from '../http/access';
-import { compressedJson } from '../http/compressedJson';
+import { answerPage, forSeller, type SellerEnv, sellerScope, sellerWrite } from '../http/access';
 import { idParam, json, jsonBody, keyHeader, noContent, queryOf, refusals } from '../http/describe';
 import { createRouter } from '../http/router';
 
@@ -25,10 +24,7 @@ export const slotRoutes = createRouter<SellerEnv>()
       },
       responses: { 200: json(pageSchema(slotSchema), 'Slots by their start.'), ...refusals() },
     }),
-    async (c) => {
-      const page = await listSlots(sellerScope(c), c.req.valid('query'));
-      return compressedJson(c, { ...page, revision: c.var.caller.revision });
-    },
+    async (c) => answerPage(c, await listSlots(sellerScope(c), c.req.valid('query'))),
   )
   .openapi(
     createRoute({

@@ -5,7 +5,7 @@ import times from 'lodash/times';
 import { formWith, outcome } from './client';
 import { smallJpeg } from './pictures';
 import { serverForFile } from './testServer';
-import { DAY, newSeller, PDF } from './testShop';
+import { DAY, newSeller, PDF, SLOT } from './testShop';
 
 const server = serverForFile();
 let shop, slot, offer, reservation, key;
@@ -17,12 +17,6 @@ beforeEach(async () => {
   key = randomUUID();
 });
 
-const SLOT = {
-  startsAt: '2027-06-05T07:00:00Z',
-  endsAt: '2027-06-05T09:00:00Z',
-  capacity: 9,
-  locationLabel: 'Hof',
-};
 const INVOICE = { type: 'invoice', periodStart: '2027-01-01', periodEnd: '2027-01-31', amountRappen: 100 };
 
 const WRITES = {

@@ -1,6 +1,6 @@
 import { formWith, succeeded } from './client';
 import { smallJpeg } from './pictures';
-import { newSeller, PASSWORD, PDF } from './testShop';
+import { newSeller, PASSWORD, PDF, SLOT } from './testShop';
 
 /** A shop with one record of every kind. */
 export async function stockShop(server, name: string) {
@@ -13,14 +13,6 @@ export async function stockShop(server, name: string) {
   return { ...shop, slot, offer, reservation, photo, document };
 }
 
-const SLOT = {
-  startsAt: '2027-06-05T07:00:00Z',
-  endsAt: '2027-06-05T09:00:00Z',
-  capacity: 9,
-  locationLabel: 'Hof',
-  note: '',
-};
-
 async function bodiesFor({ seller, slot, offer, reservation, order, signIn }) {
   const { refreshToken } = (await signIn()).tokens;
   return {
@@ -30,7 +22,7 @@ async function bodiesFor({ seller, slot, offer, reservation, order, signIn }) {
     'PUT /me': { language: 'fr', defaultLocation: 'Hof', pushToken: 'phone', notifySlotReminder: false },
     'PUT /offers/{id}': { ...offer, baseStock: undefined, baseStockThousandths: undefined },
     'POST /offers/{id}/photos': { file: await smallJpeg(), id: offer.id },
-    'POST /slots': { ...SLOT, repeatWeeks: 2 },
+    'POST /slots': { ...SLOT, note: '', repeatWeeks: 2 },
     'PUT /slots/{id}': slot,
     'POST /reservations/{id}/transition': { to: 'confirmed', reason: 'Hail', at: SLOT.startsAt },
     'POST /scan': { token: reservation.qrToken, code: reservation.code },

@@ -8,6 +8,13 @@ export const OPERATOR_KEY = 'the-operator-key-of-the-tests';
 export const PASSWORD = 'alpine-meadow';
 export const PDF = '%PDF-1.7\n1 0 obj\n<< /Type /Catalog >>\nendobj\n%%EOF\n';
 
+export const SLOT = {
+  startsAt: '2027-06-05T07:00:00Z',
+  endsAt: '2027-06-05T09:00:00Z',
+  capacity: 9,
+  locationLabel: 'Hof',
+};
+
 export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
