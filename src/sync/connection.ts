@@ -20,10 +20,13 @@ export async function openConnection(shelf: Shelf, clock: Clock) {
   let callsStarted = 0;
   let latestEnded = 0;
   let earliest = 0;
+  let lastStamp: number | undefined;
+  const now = () => Math.max(clock.now() + store.getState().offset, earliest);
 
   /** The server stamped its answer at some moment between `sentAt` and now. */
   function correctClock(serverTime: number, sentAt: number) {
     earliest = 0;
+    lastStamp = serverTime;
     const [least, most] = [serverTime - clock.now(), serverTime - sentAt];
     const fits = (candidate: number) => candidate > least - TOLERANCE_MS && candidate < most + TOLERANCE_MS;
     if (fits(store.getState().offset)) return;
@@ -36,7 +39,9 @@ export async function openConnection(shelf: Shelf, clock: Clock) {
   return {
     store,
     /** The server's time, also on a phone whose clock is wrong. */
-    now: () => Math.max(clock.now() + store.getState().offset, earliest),
+    now,
+    /** When the server stamped its last answer. Unlike `now`, it holds if the phone's clock jumped meanwhile. */
+    answeredAt: () => lastStamp ?? now(),
 
     /** A flat battery can reset a clock by years. Until the server answers, the last known time is closer. */
     notBefore(instant: number) {

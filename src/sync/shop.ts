@@ -74,7 +74,7 @@ export async function openShop(device: Device, signIn: SignIn, events: SignInEve
 
   async function catchUp(): Promise<void> {
     const covered = queue.answeredIds();
-    const snapshot = await fetchSnapshot(cache.getState(), api, now);
+    const snapshot = await fetchSnapshot(cache.getState(), api, connection.answeredAt);
     if (signal.aborted) return;
     cache.setState(snapshot);
     sender.sendNow();

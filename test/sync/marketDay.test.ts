@@ -75,14 +75,21 @@ describe('a phone whose clock is wrong', () => {
     expect(phone.shop.now()).toBe(world.clock.now());
   });
 
-  test('gets back the days that it dropped while it ran ahead unnoticed', async () => {
-    const { phone, reconnect } = await openStall();
-    phone.network = async (request, send) => ({ ...(await send(request)), date: undefined });
-    phone.clockError = 40 * DAY;
+  test('and jumps ahead during a call drops nothing from the cache', async () => {
+    const { phone } = await openStall();
+    phone.network = (request, send) => send(request).finally(() => (phone.clockError = 40 * DAY));
     await phone.shop.refresh();
-    expect(phone.view.reservations.size).toBe(0);
-
-    await reconnect();
     expect(phone.view.reservations.size).toBe(3);
   });
+});
+
+test('a phone gets back the days that it dropped while the server’s clock ran ahead', async () => {
+  const { world, phone, reconnect } = await openStall();
+  const date = new Date(world.clock.now() + 40 * DAY).toUTCString();
+  phone.network = async (request, send) => ({ ...(await send(request)), date });
+  await phone.shop.refresh();
+  expect(phone.view.reservations.size).toBe(0);
+
+  await reconnect();
+  expect(phone.view.reservations.size).toBe(3);
 });

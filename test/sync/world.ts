@@ -20,11 +20,12 @@ export async function createWorld() {
 
   async function serve(request: BackendRequest) {
     const { method, path, query = {}, body, headers } = request;
+    const isJson = body && !(body instanceof FormData);
     underWay++;
     const response = await app.request(`/api${path}?${new URLSearchParams(query)}`, {
       method,
-      headers: { ...(body && { 'Content-Type': 'application/json' }), ...headers },
-      body: JSON.stringify(body),
+      headers: { ...(isJson && { 'Content-Type': 'application/json' }), ...headers },
+      body: isJson ? JSON.stringify(body) : body,
     });
     const { status } = response;
     const text = await response.text();

@@ -6,23 +6,27 @@ import type { Snapshot } from './cacheStorage';
 import { byId, firstDayKept, withChanges, type WorkingSet } from './workingSet';
 
 /** The server's state as of now: from `/changes` where the known revision still counts, else from the lists. */
-export async function fetchSnapshot(known: Snapshot, api: SellerApi, now: () => number): Promise<Snapshot> {
+export async function fetchSnapshot(
+  known: Snapshot,
+  api: SellerApi,
+  answeredAt: () => number,
+): Promise<Snapshot> {
   async function fromChanges(workingSet: WorkingSet, since: string): Promise<Snapshot> {
     const changes = await api.changes(since);
-    const firstDay = firstDayKept(now());
-    // A clock that ran ahead has cost the cache days that only the lists can bring back.
+    const firstDay = firstDayKept(answeredAt());
+    // A server whose clock ran ahead has cost the cache days that only the lists can bring back.
     if (firstDay < workingSet.firstDay) return fromLists();
     return {
       workingSet: withChanges(workingSet, changes, firstDay),
       revision: changes.revision,
-      asOf: now(),
+      asOf: answeredAt(),
     };
   }
 
   async function fromLists() {
     // Alone and first: its revision is then the earliest, and its answer sets the clock.
     const offers = await allPages(api.offers);
-    const from = firstDayKept(now());
+    const from = firstDayKept(answeredAt());
     const [seller, slots, reservations, documents] = await Promise.all([
       api.seller(),
       allPages((paging) => api.slots({ ...paging, from })),

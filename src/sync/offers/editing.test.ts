@@ -1,12 +1,11 @@
 import { editorOn } from '@test/offers/phoneEditor';
-import { photoMarketForFile } from '@test/offers/photoMarket';
 import { plainPhoto } from '@test/offers/pictures';
-import { A_WHILE, gate } from '@test/sync/market';
+import { A_WHILE, gate, marketForFile } from '@test/sync/market';
 import { failing, keyOf, working } from '@test/sync/phone';
 
 import { movedStockIn } from './sendOffer';
 
-const openStall = photoMarketForFile();
+const openStall = marketForFile();
 const HONEY = { name: 'Honig', price: '16.50', stock: '10' };
 
 const loseAnswer = (request, serve) => serve(request).then(failing);

@@ -1,10 +1,9 @@
 import { editorOn } from '@test/offers/phoneEditor';
-import { photoMarketForFile } from '@test/offers/photoMarket';
 import { plainPhoto } from '@test/offers/pictures';
-import { A_WHILE, gate } from '@test/sync/market';
+import { A_WHILE, gate, marketForFile } from '@test/sync/market';
 import { failing, working } from '@test/sync/phone';
 
-const openStall = photoMarketForFile();
+const openStall = marketForFile();
 
 const isUpload = ({ body }) => body instanceof FormData;
 const forUploads = (fault) => (request, serve) => (isUpload(request) ? fault : working)(request, serve);
