@@ -15,9 +15,9 @@ const phone = (platform) => ({
   testEnvironment: '<rootDir>/test/phone/environment.js',
   testMatch: ['**/*.phone.test.ts?(x)'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phone/mocks.ts'],
-  // Babel is slow, and runs once for each platform. These libraries need none of its plugins.
+  // Babel is slow, and runs once for each platform. It keeps the rest, since React Native is written in Flow.
   transform: {
-    '/node_modules/react-native-(reanimated|calendars|draggable-flatlist)/.*\\.[jt]sx?$': [
+    '\\.tsx?$|/node_modules/react-native-calendars/.*\\.js$': [
       '@swc/jest',
       {
         jsc: {
@@ -31,7 +31,7 @@ const phone = (platform) => ({
   transformIgnorePatterns: [
     ...require('jest-expo/jest-preset').transformIgnorePatterns,
     // Plain CommonJS already.
-    '/node_modules/([^/]+/lib/commonjs|expo/virtual/streams|expo-router/build)',
+    '/node_modules/([^/]+/lib/commonjs|expo/virtual/streams|expo-router/build).*\\.js$',
   ],
   moduleNameMapper: {
     ...aliases,

@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import * as overview from '@/components/dashboard/Overview';
+import { Overview } from '@/components/dashboard/Overview';
 
 import { phoneForEachTest } from './phone';
+
+jest.mock('@/components/dashboard/Overview', () => ({ Overview: jest.fn() }));
 
 const phone = phoneForEachTest();
 
@@ -19,13 +21,13 @@ test('an outdated link leads to the Dashboard', async () => {
 
 test('a screen that crashes can be tried again, still signed in', async () => {
   const log = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const fault = jest.spyOn(overview, 'Overview').mockImplementation(() => {
+  Overview.mockImplementation(() => {
     throw new Error('Broken');
   });
   await phone.open('/');
   expect(screen.getByText(/This screen could not be shown/)).toBeOnTheScreen();
 
-  fault.mockRestore();
+  Overview.mockReset();
   log.mockRestore();
   await press('Try again');
   expect(await screen.findByRole('heading', { name: phone.shop.seller.shopName })).toBeOnTheScreen();

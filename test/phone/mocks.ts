@@ -1,4 +1,4 @@
-// Babel would write this into expo-router, which skips it.
+// Babel would write this into Expo's modules, which skip it here.
 Object.assign(process.env, { EXPO_OS: jest.requireActual('react-native').Platform.OS });
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
