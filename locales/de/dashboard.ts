@@ -11,6 +11,7 @@ export const dashboard: typeof english = {
     title: 'Keine Abholung geplant',
     message: 'Sobald Sie ein Abholfenster öffnen, kann Ihre Kundschaft reservieren.',
   },
+  noOffer: { title: 'Erstes Angebot erstellen', message: 'Name und Preis genügen' },
   toPack: 'Noch {{count}} zu packen',
   allPacked: 'Alles ist gepackt',
   toTake: '{{amount}} vor Ort zu kassieren',

@@ -17,12 +17,10 @@ export const documents: typeof english = {
   downloaded: 'PDF heruntergeladen',
   empty: {
     title: 'Noch keine Dokumente',
-    message:
-      'Abrechnungen, Rechnungen und Gutschriften erscheinen hier, sobald Ihr Marktplatz sie ausstellt.',
+    message: 'Hier erscheinen die Abrechnungen, Rechnungen und Gutschriften Ihres Marktplatzes.',
   },
   problem: {
-    offline:
-      'Dieses Dokument ist noch nicht auf Ihrem Telefon. Zum Herunterladen braucht es eine Verbindung.',
+    offline: 'Dieses Dokument ist noch nicht auf Ihrem Handy. Zum Herunterladen braucht es eine Verbindung.',
     download: 'Der Download wurde nicht abgeschlossen. Bitte versuchen Sie es erneut.',
     open: 'Das PDF liess sich nicht öffnen. Teilen Sie es, um es in einer anderen App zu lesen.',
     share: 'Das PDF liess sich nicht teilen. Bitte versuchen Sie es erneut.',

@@ -39,9 +39,9 @@ export const offers: typeof english = {
   },
   problem: {
     noConnection: 'Keine Verbindung. Versuchen Sie es erneut, sobald Sie Empfang haben.',
-    serverTrouble: 'Der Marktplatz hat eine Störung. Versuchen Sie es gleich nochmals.',
+    serverTrouble: 'Der Marktplatz hat eine Störung. Versuchen Sie es gleich erneut.',
     deleted: 'Dieses Angebot wurde inzwischen gelöscht.',
-    storage: 'Auf diesem Telefon fehlt Speicherplatz. Schaffen Sie Platz und versuchen Sie es erneut.',
+    storage: 'Auf diesem Handy fehlt Speicherplatz. Schaffen Sie Platz und versuchen Sie es erneut.',
   },
   form: {
     name: 'Name',
@@ -65,7 +65,7 @@ export const offers: typeof english = {
     dairy: 'Käse und Milchprodukte',
     bakery: 'Brot und Gebäck',
     vegetables: 'Gemüse und Kräuter',
-    fruit: 'Obst und Beeren',
+    fruit: 'Früchte und Beeren',
     meat: 'Fleisch und Fisch',
     eggs: 'Eier',
     preserves: 'Honig und Eingemachtes',
@@ -97,7 +97,7 @@ export const offers: typeof english = {
   },
   moved: {
     title: 'Der Bestand hat sich geändert',
-    message: 'Eine Reservation oder ein anderes Telefon hat ihn inzwischen verändert. Welche Zahl stimmt?',
+    message: 'Eine Reservation oder ein anderes Handy hat ihn inzwischen verändert. Welche Zahl stimmt?',
     current: 'Jetzt an Lager',
     wanted: 'Ihre Eingabe',
     replace: 'Auf {{amount}} setzen',
@@ -167,10 +167,10 @@ export const offers: typeof english = {
     damaged_image: 'Das Bild ist beschädigt oder unvollständig.',
     too_many_pixels: 'Das Bild hat mehr als {{megapixels}} Megapixel.',
     too_many_photos: 'Ein Angebot hat höchstens {{photos}} Fotos.',
-    not_stored: 'Auf diesem Telefon ist kein Platz mehr für Fotos.',
+    not_stored: 'Auf diesem Handy ist kein Platz mehr für Fotos.',
     not_copied: 'Zum Kopieren von Fotos braucht es eine Verbindung.',
-    unreachable: 'Der Marktplatz hat nicht geantwortet. Ihre Fotos bleiben auf diesem Telefon.',
-    file_gone: 'Das Foto ist nicht mehr auf diesem Telefon. Entfernen Sie es und fügen Sie es neu hinzu.',
+    unreachable: 'Der Marktplatz hat nicht geantwortet. Ihre Fotos bleiben auf diesem Handy.',
+    file_gone: 'Das Foto ist nicht mehr auf diesem Handy. Entfernen Sie es und fügen Sie es neu hinzu.',
     refused: 'Der Marktplatz hat das Foto nicht angenommen.',
   },
 };

@@ -25,8 +25,7 @@ export const scanner: typeof english = {
     wrong_seller: 'Diese Reservation gehört zu einem anderen Betrieb. Zu welchem, steht in der Bestätigung.',
     unknown_code:
       'Dieser Code gehört zu keiner Reservation. Fragen Sie nach der Bestätigung oder suchen Sie nach dem Namen.',
-    uncheckable:
-      'Dieser Code ist nicht auf diesem Handy. Vielleicht ist die Reservation neu. Er wird geprüft, sobald Sie Verbindung haben.',
+    uncheckable: 'Vielleicht ist die Reservation neu. Gerla prüft sie, sobald Sie Empfang haben.',
   },
   check: {
     asking: 'Wird online geprüft …',
@@ -43,20 +42,21 @@ export const scanner: typeof english = {
   toTake: '{{amount}} zu kassieren',
   entry: {
     title: 'Reservation finden',
-    hint: 'Der 8-stellige Code oder ein Name von heute.',
+    hint: 'Namen nur für heutige Abholungen.',
     submit: 'Code prüfen',
     several: 'Es gibt mehrere Treffer. Wählen Sie unten einen aus.',
-    noCode: 'Kein Name von heute passt, und ein Code hat 8 Zeichen.',
+    noCode: 'Diesen Namen gibt es heute nicht, und ein Code hat 8 Zeichen.',
     more: '{{more}} weitere: Tippen Sie weiter',
   },
   camera: {
-    denied: 'Gerla darf die Kamera nicht nutzen',
+    denied: 'Kein Zugriff auf die Kamera',
     failed: 'Die Kamera startet nicht',
     allowInSettings:
-      'Die Kamera liest die QR-Codes Ihrer Kundschaft. Erlauben Sie sie in den Einstellungen oder tippen Sie den Code ein.',
+      'Gerla liest damit QR-Codes. Erlauben Sie den Zugriff in den Einstellungen oder tippen Sie den Code ein.',
     allowInBrowser:
-      'Die Kamera liest die QR-Codes Ihrer Kundschaft. Erlauben Sie sie in den Website-Einstellungen neben der Adresszeile oder tippen Sie den Code ein.',
-    maybeInUse: 'Vielleicht nutzt sie eine andere App. Versuchen Sie es erneut oder tippen Sie den Code ein.',
+      'Gerla liest damit QR-Codes. Erlauben Sie den Zugriff neben der Adresszeile oder tippen Sie den Code ein.',
+    maybeInUse:
+      'Vielleicht ist sie von einer anderen App belegt. Versuchen Sie es erneut oder tippen Sie den Code ein.',
     openSettings: 'Einstellungen öffnen',
   },
 };

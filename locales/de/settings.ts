@@ -11,7 +11,7 @@ export const settings: typeof english = {
     title: 'Üblicher Abholort',
     none: 'Nicht festgelegt',
     label: 'Ort',
-    hint: 'Wird bei neuen Abholfenstern vorgeschlagen. Bestehende behalten ihren Ort.',
+    hint: 'Wird bei neuen Abholfenstern vorgeschlagen.',
     tooLong: 'Verwenden Sie höchstens {{max}} Zeichen.',
     unreadable: 'Dieser Text enthält ein Zeichen, das sich nicht speichern lässt. Bitte tippen Sie ihn neu.',
     saved: 'Ort gespeichert',
@@ -30,8 +30,8 @@ export const settings: typeof english = {
     undecided: 'Gerla braucht Ihre Erlaubnis, um Sie auch bei geschlossener App zu benachrichtigen.',
     allow: 'Mitteilungen erlauben',
     denied:
-      'Mitteilungen von Gerla sind auf diesem Telefon ausgeschaltet. Sie erhalten keine Erinnerungen und sehen Reservationen nur, solange die App offen ist.',
-    openSettings: 'Telefoneinstellungen öffnen',
+      'Mitteilungen von Gerla sind auf diesem Handy ausgeschaltet. Sie erhalten keine Erinnerungen und sehen Reservationen nur, solange die App offen ist.',
+    openSettings: 'Handy-Einstellungen öffnen',
   },
   reminder: {
     title: 'Abholung beginnt um {{time}}',

@@ -11,7 +11,7 @@ export const signIn: typeof english = {
   showPassword: 'Eingabe anzeigen',
   hidePassword: 'Eingabe verbergen',
   submit: 'Anmelden',
-  noSignUp: 'Ihr Verkaufskonto erhalten Sie von Ihrem Marktplatz.',
+  noSignUp: 'Ihr Konto erhalten Sie vom Marktplatz.',
   language: 'Sprache',
   expired: 'Ihre Anmeldung ist abgelaufen',
   again: 'Melden Sie sich erneut an, um weiterzumachen.',
@@ -23,7 +23,7 @@ export const signIn: typeof english = {
     locked: 'Dieses Konto ist gesperrt. Bitte wenden Sie sich an Ihren Marktplatz.',
     noNetwork: 'Keine Verbindung. Prüfen Sie Ihr Netz und versuchen Sie es erneut.',
     tooManyAttempts: 'Zu viele Versuche. Warten Sie ein paar Minuten und versuchen Sie es erneut.',
-    serverTrouble: 'Ihr Marktplatz ist gerade nicht verfügbar. Versuchen Sie es gleich noch einmal.',
+    serverTrouble: 'Ihr Marktplatz ist gerade nicht verfügbar. Versuchen Sie es gleich erneut.',
     storage:
       'Dieses Handy konnte Ihre Anmeldung nicht speichern. Geben Sie Speicherplatz frei und versuchen Sie es erneut.',
   },

@@ -3,7 +3,8 @@ import type { slots as english } from '../en/slots';
 export const slots: typeof english = {
   new: 'Neues Abholfenster',
   countdown: {
-    days: 'öffnet in {{days}} T {{hours}} h',
+    days_one: 'öffnet in {{count}} Tag {{hours}} h',
+    days_other: 'öffnet in {{count}} Tagen {{hours}} h',
     hours: 'öffnet in {{hours}} h {{minutes}} min',
     minutes: 'öffnet in {{minutes}} min {{seconds}} s',
     ongoing: 'läuft',
@@ -43,7 +44,7 @@ export const slots: typeof english = {
   },
   missing: {
     title: 'Dieses Abholfenster gibt es nicht mehr',
-    message: 'Vielleicht wurde es auf einem anderen Telefon gelöscht.',
+    message: 'Vielleicht wurde es auf einem anderen Handy gelöscht.',
     action: 'Alle Abholfenster anzeigen',
   },
   detail: {
@@ -55,7 +56,7 @@ export const slots: typeof english = {
     stepFor: '{{step}}: {{name}}',
     all: {
       confirmed: 'Alle bestätigen',
-      ready: 'Alle abholbereit',
+      ready: 'Alle bereitstellen',
       no_show: 'Alle nicht abgeholt',
     },
     none: {
@@ -103,8 +104,8 @@ export const slots: typeof english = {
     status: 'Status',
     payment: 'Zahlung',
   },
-  printFailed: 'Das Drucken hat nicht geklappt. Bitte versuchen Sie es nochmals.',
-  shareFailed: 'Die Datei konnte nicht geteilt werden. Bitte versuchen Sie es nochmals.',
+  printFailed: 'Das Drucken hat nicht geklappt. Bitte versuchen Sie es erneut.',
+  shareFailed: 'Die Datei konnte nicht geteilt werden. Bitte versuchen Sie es erneut.',
   actions: {
     title: 'Weitere Aktionen',
     set: {
@@ -117,7 +118,7 @@ export const slots: typeof english = {
     },
     seriesSpan: '{{count}} Abholfenster, bis {{day}}',
     callOff: 'Diese Abholung absagen',
-    callOffHint: 'Storniert die Reservationen mit einem Grund und schliesst das Fenster',
+    callOffHint: 'Storniert die Reservationen und schliesst das Abholfenster',
     removeHint: 'Nur solange niemand reserviert hat',
     setHint: {
       open: 'Es kann wieder reserviert werden',
@@ -138,8 +139,7 @@ export const slots: typeof english = {
     closeHint: 'Schliessen stoppt neue Reservationen und behält die bestehenden.',
     closeInstead_one: 'Stattdessen schliessen',
     closeInstead_other: 'Stattdessen {{count}} Fenster schliessen',
-    failed:
-      'Gerla hat keine Antwort erhalten, vielleicht wurde nichts gelöscht. Prüfen Sie die Verbindung und versuchen Sie es nochmals.',
+    failed: 'Keine Verbindung. Versuchen Sie es erneut, sobald Sie Empfang haben.',
   },
   editor: {
     editTitle: 'Abholfenster bearbeiten',
@@ -149,7 +149,7 @@ export const slots: typeof english = {
     start: 'Beginn',
     end: 'Ende',
     capacity: 'Kapazität',
-    capacityHint: 'So viele Reservationen nehmen Sie höchstens an',
+    capacityHint: 'Höchstens so viele Reservationen',
     location: 'Ort',
     note: 'Notiz (optional)',
     repeat: 'Wöchentlich wiederholen',
@@ -161,9 +161,8 @@ export const slots: typeof english = {
     saved: 'Abholfenster gespeichert',
     overlap: 'Das überschneidet sich mit Ihrem Abholfenster am {{slot}}. Wählen Sie eine andere Zeit.',
     noAnswer:
-      'Zum Speichern braucht es eine Verbindung, und Gerla hat keine Antwort erhalten. Ihre Eingaben sind noch da: Versuchen Sie es nochmals.',
-    refused:
-      'Das konnte nicht gespeichert werden. Prüfen Sie Datum und Zeiten und versuchen Sie es nochmals.',
+      'Keine Verbindung. Ihre Eingaben sind noch da: Versuchen Sie es erneut, sobald Sie Empfang haben.',
+    refused: 'Das konnte nicht gespeichert werden. Prüfen Sie Datum und Zeiten und versuchen Sie es erneut.',
     belowBooked: '{{booked}} Plätze sind schon belegt. Die Kapazität kann nicht kleiner sein.',
   },
   move: {

@@ -16,18 +16,18 @@ export const sync: typeof english = {
   state: { offline: 'Offline', sending: 'Wird gesendet', current: 'Alles ist gesendet' },
   explanation: {
     offline:
-      'Arbeiten Sie einfach weiter. Was Sie tun, bleibt auf diesem Handy und wird von selbst gesendet.',
+      'Arbeiten Sie einfach weiter. Alles bleibt auf diesem Handy und wird gesendet, sobald Sie Empfang haben.',
     sending: 'Ihre Aktionen werden der Reihe nach gesendet.',
     current: 'Auf diesem Handy wartet nichts.',
   },
-  lastContact: 'Zuletzt aktualisiert: {{moment}}',
+  lastContact: 'Stand: {{moment}}',
   stillOffline: 'Noch keine Verbindung. Gerla versucht es weiter.',
   waiting: 'Noch zu senden',
   settings: 'Einstellungen',
   slot: 'Abholfenster: {{start}}',
   step: {
     confirmed: 'Bestätigt',
-    ready: 'Als abholbereit markiert',
+    ready: 'Bereitgestellt',
     collected: 'Übergeben',
     cancelled: 'Storniert',
     no_show: 'Als nicht abgeholt markiert',
@@ -40,12 +40,12 @@ export const sync: typeof english = {
   notices: {
     dismiss: 'Verstanden',
     showMore: 'Weitere anzeigen ({{count}})',
-    kind: { goodsOut: 'Ware wurde herausgegeben', overruled: 'Nicht übernommen', repeat: 'Bereits erledigt' },
+    kind: { goodsOut: 'Ware schon übergeben', overruled: 'Nicht übernommen', repeat: 'Bereits erledigt' },
     did: {
       confirmed_one: 'Sie haben diese Reservation bestätigt.',
       confirmed_other: 'Sie haben {{count}} Reservationen bestätigt.',
-      ready_one: 'Sie haben diese Reservation als abholbereit markiert.',
-      ready_other: 'Sie haben {{count}} Reservationen als abholbereit markiert.',
+      ready_one: 'Sie haben diese Reservation bereitgestellt.',
+      ready_other: 'Sie haben {{count}} Reservationen bereitgestellt.',
       collected_one: 'Sie haben diese Reservation übergeben.',
       collected_other: 'Sie haben {{count}} Reservationen übergeben.',
       cancelled_one: 'Sie haben diese Reservation storniert.',
@@ -66,10 +66,10 @@ export const sync: typeof english = {
       repeat_one: 'Diese Reservation wurde schon von jemand anderem bearbeitet. Sie müssen nichts tun.',
       repeat_other:
         'Diese {{count}} Reservationen wurden schon von jemand anderem bearbeitet. Sie müssen nichts tun.',
-      customerCancelled_one: 'Die Kundschaft hatte sie storniert, deshalb bleibt sie storniert.',
-      customerCancelled_other: 'Die Kundschaft hatte sie storniert, deshalb bleiben sie storniert.',
-      cancelled_one: 'Auf einem anderen Handy war sie storniert worden, deshalb bleibt sie storniert.',
-      cancelled_other: 'Auf einem anderen Handy waren sie storniert worden, deshalb bleiben sie storniert.',
+      customerCancelled_one: 'Die Kundschaft hatte sie schon storniert, und dabei bleibt es.',
+      customerCancelled_other: 'Die Kundschaft hatte sie schon storniert, und dabei bleibt es.',
+      cancelled_one: 'Auf einem anderen Handy war sie schon storniert, und dabei bleibt es.',
+      cancelled_other: 'Auf einem anderen Handy waren sie schon storniert, und dabei bleibt es.',
       collected_one: 'Auf einem anderen Handy war die Übergabe schon bestätigt.',
       collected_other: 'Auf einem anderen Handy waren die Übergaben schon bestätigt.',
       no_show_one: 'Auf einem anderen Handy war sie als nicht abgeholt markiert worden, und dabei bleibt es.',
@@ -88,18 +88,16 @@ export const sync: typeof english = {
   unreadable: {
     title: 'Gespeicherte Daten waren nicht lesbar',
     actions_one:
-      '{{count}} Aktion auf diesem Handy ist beschädigt und wurde vielleicht nicht gesendet. Gerla bewahrt sie auf. Bitte prüfen Sie Ihre letzten Übergaben und Änderungen.',
+      '{{count}} Aktion auf diesem Handy ist beschädigt und wurde vielleicht nicht gesendet. Bitte prüfen Sie Ihre letzten Übergaben und Änderungen.',
     actions_other:
-      '{{count}} Aktionen auf diesem Handy sind beschädigt und wurden vielleicht nicht gesendet. Gerla bewahrt sie auf. Bitte prüfen Sie Ihre letzten Übergaben und Änderungen.',
-    other:
-      'Gerla bewahrt sie auf und lädt Ihre Listen von selbst neu. Übergaben sind nicht betroffen, aber bitte prüfen Sie Ihre letzten Fotos und Entwürfe.',
+      '{{count}} Aktionen auf diesem Handy sind beschädigt und wurden vielleicht nicht gesendet. Bitte prüfen Sie Ihre letzten Übergaben und Änderungen.',
+    other: 'Übergaben sind nicht betroffen, aber bitte prüfen Sie Ihre letzten Fotos und Entwürfe.',
   },
   signOut: {
     label: 'Abmelden',
     title_one: '{{count}} Aktion ist noch nicht gesendet',
     title_other: '{{count}} Aktionen sind noch nicht gesendet',
-    message:
-      'Was wartet, bleibt auf diesem Handy und wird gesendet, sobald Sie sich hier wieder anmelden. Bis dahin erfahren Ihr Marktplatz und Ihre Kundschaft nichts davon.',
+    message: 'Nichts geht verloren. Gesendet wird aber erst, wenn Sie sich auf diesem Handy wieder anmelden.',
     offlineTitle: 'Offline abmelden?',
     offlineMessage:
       'Ihre Reservationen werden von diesem Handy entfernt, und zum erneuten Anmelden brauchen Sie eine Verbindung.',

@@ -9,6 +9,7 @@ export const dashboard = {
     title: 'No pick-up planned',
     message: 'Customers can reserve as soon as you open a pick-up slot.',
   },
+  noOffer: { title: 'Add your first offer', message: 'A name and a price are enough' },
   toPack: '{{count}} still to pack',
   allPacked: 'Everything is packed',
   toTake: '{{amount}} to take at pick-up',

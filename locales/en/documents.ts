@@ -15,7 +15,7 @@ export const documents = {
   downloaded: 'PDF downloaded',
   empty: {
     title: 'No documents yet',
-    message: 'Statements, invoices and credit notes appear here as soon as your marketplace issues them.',
+    message: 'Statements, invoices and credit notes from your marketplace appear here.',
   },
   problem: {
     offline: 'This document is not on your phone yet. Downloading it needs a connection.',

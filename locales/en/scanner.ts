@@ -23,8 +23,7 @@ export const scanner = {
     wrong_seller: 'This reservation is with another shop. The customer’s confirmation says which.',
     unknown_code:
       'This code belongs to no reservation. Ask for the confirmation, or find the customer by name.',
-    uncheckable:
-      'This code is not on this phone. It may be a new reservation, and is checked as soon as you have a connection.',
+    uncheckable: 'It may be a new reservation. Gerla checks it as soon as you have a connection.',
   },
   check: {
     asking: 'Checking online…',
@@ -41,19 +40,18 @@ export const scanner = {
   toTake: '{{amount}} to take',
   entry: {
     title: 'Find a reservation',
-    hint: 'The 8-character code, or the name of one of today’s customers.',
+    hint: 'Names work for today’s customers.',
     submit: 'Check code',
     several: 'Several customers match. Choose one below.',
-    noCode: 'None of today’s customers matches, and a code has 8 characters.',
+    noCode: 'No such name today, and a code has 8 characters.',
     more: '{{more}} more: keep typing',
   },
   camera: {
-    denied: 'Gerla may not use the camera',
+    denied: 'No access to the camera',
     failed: 'The camera did not start',
-    allowInSettings:
-      'It needs the camera to read your customers’ QR codes. Allow it in the settings, or type the code.',
+    allowInSettings: 'Gerla needs it to read QR codes. Allow it in the settings, or type the code.',
     allowInBrowser:
-      'It needs the camera to read your customers’ QR codes. Allow it in the site settings beside your browser’s address bar, or type the code.',
+      'Gerla needs it to read QR codes. Allow it beside your browser’s address bar, or type the code.',
     maybeInUse: 'Another app may be using it. Try again, or type the code.',
     openSettings: 'Open settings',
   },

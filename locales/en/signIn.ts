@@ -13,8 +13,8 @@ export const signIn = {
   language: 'Language',
   expired: 'Your sign-in has expired',
   again: 'Sign in again to carry on.',
-  waiting_one: '{{count}} action is waiting on this phone. It goes out when {{email}} signs in.',
-  waiting_other: '{{count}} actions are waiting on this phone. They go out when {{email}} signs in.',
+  waiting_one: '{{count}} action is waiting on this phone. It is sent when {{email}} signs in.',
+  waiting_other: '{{count}} actions are waiting on this phone. They are sent when {{email}} signs in.',
   problem: {
     wrongPassword: 'Wrong e-mail or password.',
     locked: 'This account is locked. Please contact your marketplace.',

@@ -1,7 +1,8 @@
 export const slots = {
   new: 'New slot',
   countdown: {
-    days: 'opens in {{days}} d {{hours}} h',
+    days_one: 'opens in {{count}} day {{hours}} h',
+    days_other: 'opens in {{count}} days {{hours}} h',
     hours: 'opens in {{hours}} h {{minutes}} min',
     minutes: 'opens in {{minutes}} min {{seconds}} s',
     ongoing: 'ongoing',
@@ -115,7 +116,7 @@ export const slots = {
     },
     seriesSpan: '{{count}} slots, until {{day}}',
     callOff: 'Cancel this pick-up',
-    callOffHint: 'Cancels its reservations with one reason and closes the slot',
+    callOffHint: 'Cancels its reservations and closes the slot',
     removeHint: 'Only while nobody has reserved',
     setHint: {
       open: 'Customers can reserve again',
@@ -136,7 +137,7 @@ export const slots = {
     closeHint: 'Closing stops new bookings and keeps the reservations.',
     closeInstead_one: 'Close it instead',
     closeInstead_other: 'Close {{count}} slots instead',
-    failed: 'Gerla got no answer, so nothing may have been deleted. Check your connection and try again.',
+    failed: 'No connection. Try again when you have signal.',
   },
   editor: {
     editTitle: 'Edit slot',
@@ -146,7 +147,7 @@ export const slots = {
     start: 'Start time',
     end: 'End time',
     capacity: 'Capacity',
-    capacityHint: 'The most reservations that you will take',
+    capacityHint: 'How many reservations you take at most',
     location: 'Location',
     note: 'Note (optional)',
     repeat: 'Repeat weekly',
@@ -157,7 +158,7 @@ export const slots = {
     created_other: '{{count}} slots created',
     saved: 'Slot saved',
     overlap: 'This overlaps with your slot on {{slot}}. Choose another time.',
-    noAnswer: 'Saving needs a connection, and Gerla got no answer. Your entries are still here: try again.',
+    noAnswer: 'No connection. Your entries are still here: try again when you have signal.',
     refused: 'This could not be saved. Check the date and times, and try again.',
     belowBooked: '{{booked}} places are already booked. The capacity cannot be lower than that.',
   },
@@ -165,8 +166,8 @@ export const slots = {
     title_one: 'This affects {{count}} customer',
     title_other: 'This affects {{count}} customers',
     message: 'Their reservations move with the slot. Please let them know.',
-    before: 'Until now',
-    after: 'New',
+    before: 'Before',
+    after: 'After',
     confirm: 'Move slot',
   },
   problem: {

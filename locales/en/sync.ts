@@ -12,13 +12,13 @@ export const sync = {
   },
   state: { offline: 'Offline', sending: 'Sending', current: 'Everything is sent' },
   explanation: {
-    offline: 'Carry on as usual. What you do is kept on this phone and goes out by itself.',
-    sending: 'Your actions are going out, one after the other.',
+    offline: 'Carry on as usual. What you do is kept on this phone and sent once you have signal.',
+    sending: 'Your actions are being sent, one after the other.',
     current: 'Nothing is waiting on this phone.',
   },
   lastContact: 'Last updated: {{moment}}',
   stillOffline: 'Still no connection. Gerla keeps trying.',
-  waiting: 'Waiting to go out',
+  waiting: 'Waiting to be sent',
   settings: 'Settings',
   slot: 'Slot: {{start}}',
   step: {
@@ -82,18 +82,16 @@ export const sync = {
   unreadable: {
     title: 'Some saved data could not be read',
     actions_one:
-      '{{count}} action on this phone is damaged and may not have gone out. It has been set aside. Please check your latest hand-overs and changes.',
+      '{{count}} action on this phone is damaged and may not have been sent. Please check your latest hand-overs and changes.',
     actions_other:
-      '{{count}} actions on this phone are damaged and may not have gone out. They have been set aside. Please check your latest hand-overs and changes.',
-    other:
-      'It has been set aside, and your lists load again by themselves. No hand-over is affected, but please check your latest photos and drafts.',
+      '{{count}} actions on this phone are damaged and may not have been sent. Please check your latest hand-overs and changes.',
+    other: 'No hand-over is affected, but please check your latest photos and drafts.',
   },
   signOut: {
     label: 'Sign out',
-    title_one: '{{count}} action has not gone out yet',
-    title_other: '{{count}} actions have not gone out yet',
-    message:
-      'What is waiting stays on this phone and goes out when you sign in here again. Until then, your marketplace and your customers will not know about it.',
+    title_one: '{{count}} action not sent yet',
+    title_other: '{{count}} actions not sent yet',
+    message: 'Nothing is lost, but nothing reaches your marketplace until you sign in on this phone again.',
     offlineTitle: 'Sign out while offline?',
     offlineMessage: 'Your reservations are removed from this phone, and signing in again needs a connection.',
     confirm: 'Sign out anyway',

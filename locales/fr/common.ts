@@ -40,7 +40,7 @@ export const common: typeof english = {
   },
   crash: {
     title: 'Un problème est survenu',
-    message: 'Cet écran n’a pas pu s’afficher. Vos enregistrements et vos retraits sont conservés.',
+    message: 'Cet écran n’a pas pu s’afficher. Tout ce que vous avez enregistré ou remis est conservé.',
   },
   notFound: {
     title: 'Page introuvable',

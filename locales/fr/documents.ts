@@ -16,9 +16,8 @@ export const documents: typeof english = {
   downloading: 'Téléchargement en cours',
   downloaded: 'PDF téléchargé',
   empty: {
-    title: 'Pas encore de documents',
-    message:
-      'Les décomptes, factures et notes de crédit apparaissent ici dès que votre place de marché les émet.',
+    title: 'Pas encore de document',
+    message: 'Les décomptes, factures et notes de crédit de votre place de marché apparaissent ici.',
   },
   problem: {
     offline: 'Ce document n’est pas encore sur votre téléphone. Il faut une connexion pour le télécharger.',

@@ -23,7 +23,7 @@ export const offers: typeof english = {
     paused: 'en pause',
   },
   empty: {
-    title: 'Pas encore d’offres',
+    title: 'Pas encore d’offre',
     message: 'Ajoutez vos produits pour que votre clientèle puisse les réserver pour le prochain retrait.',
     create: 'Créer une offre',
   },
@@ -49,7 +49,7 @@ export const offers: typeof english = {
     price: 'Prix en CHF',
     priceProblem: {
       empty: 'Saisissez un prix.',
-      not_a_number: 'Écrivez le prix comme 4.50.',
+      not_a_number: 'Écrivez le prix ainsi : 4.50.',
       too_small: 'Le prix doit être supérieur à 0.',
       too_large: 'Le prix maximal est de {{max}}.',
       too_many_decimals: 'Deux décimales au plus : 1.25 ou 1250.',
@@ -83,7 +83,7 @@ export const offers: typeof english = {
     shortcuts: 'Choix rapides',
     changeOf: 'Modifier le stock : {{name}}',
     saved: 'Stock enregistré',
-    emptyMeansUnlimited: 'Vide signifie illimité',
+    emptyMeansUnlimited: 'Illimité si vide',
     countedIn: {
       piece: 'En pièces',
       kg: 'En kilos',
@@ -105,7 +105,7 @@ export const offers: typeof english = {
   actions: {
     more: 'Autres actions',
     pause: 'Mettre en pause',
-    pauseHint: 'Plus de nouvelles réservations. Les autres restent.',
+    pauseHint: 'Bloque les nouvelles réservations et garde les autres.',
     activate: 'Activer',
     activateHint: 'Elle peut à nouveau être réservée.',
     duplicate: 'Dupliquer',

@@ -7,8 +7,8 @@ export const scanner: typeof english = {
   backToCamera: 'Revenir à la caméra',
   torch: 'Lampe de poche',
   aim: 'Visez le code QR du client',
-  progress_one: '{{count}} sur {{expected}} retirée',
-  progress_other: '{{count}} sur {{expected}} retirées',
+  progress_one: '{{count}} retirée sur {{expected}}',
+  progress_other: '{{count}} retirées sur {{expected}}',
   result: 'Résultat',
   verdict: {
     valid: 'Valable',
@@ -26,8 +26,7 @@ export const scanner: typeof english = {
       'Cette réservation concerne une autre boutique. La confirmation du client indique laquelle.',
     unknown_code:
       'Ce code ne correspond à aucune réservation. Demandez la confirmation ou cherchez le client par son nom.',
-    uncheckable:
-      'Ce code n’est pas sur ce téléphone. La réservation est peut-être récente. Il sera vérifié dès le retour de la connexion.',
+    uncheckable: 'La réservation est peut-être récente. Gerla la vérifiera dès le retour du réseau.',
   },
   check: {
     asking: 'Vérification en ligne…',
@@ -44,19 +43,18 @@ export const scanner: typeof english = {
   toTake: '{{amount}} à encaisser',
   entry: {
     title: 'Trouver une réservation',
-    hint: 'Le code à 8 caractères ou le nom d’un client du jour.',
+    hint: 'Le nom suffit pour les clients du jour.',
     submit: 'Vérifier le code',
     several: 'Plusieurs clients correspondent. Choisissez ci-dessous.',
     noCode: 'Aucun client du jour ne correspond, et un code compte 8 caractères.',
     more: '{{more}} de plus : continuez à écrire',
   },
   camera: {
-    denied: 'Gerla n’a pas accès à la caméra',
+    denied: 'Pas d’accès à la caméra',
     failed: 'La caméra n’a pas démarré',
-    allowInSettings:
-      'Elle sert à lire les codes QR de vos clients. Autorisez-la dans les réglages ou saisissez le code.',
+    allowInSettings: 'Elle sert à lire les codes QR. Autorisez-la dans les réglages ou saisissez le code.',
     allowInBrowser:
-      'Elle sert à lire les codes QR de vos clients. Autorisez-la dans les paramètres du site, à côté de la barre d’adresse, ou saisissez le code.',
+      'Elle sert à lire les codes QR. Autorisez-la à côté de la barre d’adresse ou saisissez le code.',
     maybeInUse: 'Une autre application l’utilise peut-être. Réessayez ou saisissez le code.',
     openSettings: 'Ouvrir les réglages',
   },

@@ -11,7 +11,7 @@ export const settings: typeof english = {
     title: 'Lieu de retrait habituel',
     none: 'Non défini',
     label: 'Lieu',
-    hint: 'Proposé pour chaque nouveau créneau de retrait. Les créneaux existants gardent le leur.',
+    hint: 'Proposé pour chaque nouveau créneau.',
     tooLong: 'Utilisez au plus {{max}} caractères.',
     unreadable:
       'Ce texte contient un caractère qui ne peut pas être enregistré. Veuillez le saisir à nouveau.',

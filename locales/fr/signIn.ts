@@ -11,9 +11,9 @@ export const signIn: typeof english = {
   showPassword: 'Afficher la saisie',
   hidePassword: 'Masquer la saisie',
   submit: 'Se connecter',
-  noSignUp: 'Votre place de marché vous fournit votre compte de vente.',
+  noSignUp: 'Votre compte vous est fourni par la place de marché.',
   language: 'Langue',
-  expired: 'Votre connexion a expiré',
+  expired: 'Votre session a expiré',
   again: 'Reconnectez-vous pour continuer.',
   waiting_one: '{{count}} action attend sur ce téléphone. Elle partira dès que {{email}} se connectera.',
   waiting_other:

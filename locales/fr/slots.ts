@@ -3,15 +3,16 @@ import type { slots as english } from '../en/slots';
 export const slots: typeof english = {
   new: 'Nouveau créneau',
   countdown: {
-    days: 'ouvre dans {{days}} j {{hours}} h',
+    days_one: 'ouvre dans {{count}} jour {{hours}} h',
+    days_other: 'ouvre dans {{count}} jours {{hours}} h',
     hours: 'ouvre dans {{hours}} h {{minutes}} min',
     minutes: 'ouvre dans {{minutes}} min {{seconds}} s',
     ongoing: 'en cours',
     ended: 'terminé',
   },
   booked: 'Places réservées : {{booked}} sur {{capacity}}',
-  collected_one: '{{count}} sur {{expected}} retirée',
-  collected_other: '{{count}} sur {{expected}} retirées',
+  collected_one: '{{count}} retirée sur {{expected}}',
+  collected_other: '{{count}} retirées sur {{expected}}',
   state: {
     open: 'ouvert',
     full: 'ouvert · complet',
@@ -117,7 +118,7 @@ export const slots: typeof english = {
     },
     seriesSpan: '{{count}} créneaux, jusqu’au {{day}}',
     callOff: 'Annuler ce retrait',
-    callOffHint: 'Annule ses réservations avec un seul motif et ferme le créneau',
+    callOffHint: 'Annule ses réservations et ferme le créneau',
     removeHint: 'Seulement si personne n’a réservé',
     setHint: {
       open: 'Les clients peuvent de nouveau réserver',
@@ -138,8 +139,7 @@ export const slots: typeof english = {
     closeHint: 'La fermeture bloque les nouvelles réservations et garde les autres.',
     closeInstead_one: 'Fermer plutôt le créneau',
     closeInstead_other: 'Fermer plutôt {{count}} créneaux',
-    failed:
-      'Gerla n’a pas reçu de réponse, rien n’a peut-être été supprimé. Vérifiez votre connexion et réessayez.',
+    failed: 'Pas de connexion. Réessayez dès que vous avez du réseau.',
   },
   editor: {
     editTitle: 'Modifier le créneau',
@@ -151,7 +151,7 @@ export const slots: typeof english = {
     capacity: 'Capacité',
     capacityHint: 'Le nombre maximal de réservations',
     location: 'Lieu',
-    note: 'Note (facultatif)',
+    note: 'Note (facultative)',
     repeat: 'Répéter chaque semaine',
     repeatHint: 'Même jour, même heure, jusqu’à {{max}} semaines',
     weeks: 'Nombre de semaines',
@@ -160,8 +160,7 @@ export const slots: typeof english = {
     created_other: '{{count}} créneaux créés',
     saved: 'Créneau enregistré',
     overlap: 'Cet horaire chevauche votre créneau du {{slot}}. Choisissez-en un autre.',
-    noAnswer:
-      'L’enregistrement demande une connexion, et Gerla n’a pas reçu de réponse. Votre saisie est conservée : réessayez.',
+    noAnswer: 'Pas de connexion. Votre saisie est conservée : réessayez dès que vous avez du réseau.',
     refused: 'L’enregistrement a échoué. Vérifiez la date et les heures, puis réessayez.',
     belowBooked: '{{booked}} places sont déjà réservées. La capacité ne peut pas être inférieure.',
   },

@@ -14,11 +14,12 @@ export const sync: typeof english = {
   },
   state: { offline: 'Hors ligne', sending: 'Envoi en cours', current: 'Tout est envoyé' },
   explanation: {
-    offline: 'Continuez comme d’habitude. Ce que vous faites reste sur ce téléphone et partira tout seul.',
+    offline:
+      'Continuez comme d’habitude. Tout reste sur ce téléphone et sera envoyé dès le retour du réseau.',
     sending: 'Vos actions partent l’une après l’autre.',
     current: 'Rien n’attend sur ce téléphone.',
   },
-  lastContact: 'Dernière mise à jour : {{moment}}',
+  lastContact: 'Mise à jour : {{moment}}',
   stillOffline: 'Toujours pas de connexion. Gerla continue d’essayer.',
   waiting: 'En attente d’envoi',
   settings: 'Réglages',
@@ -38,7 +39,7 @@ export const sync: typeof english = {
   notices: {
     dismiss: 'Compris',
     showMore: 'Afficher la suite ({{count}})',
-    kind: { goodsOut: 'La marchandise est partie', overruled: 'Cela n’a pas abouti', repeat: 'Déjà fait' },
+    kind: { goodsOut: 'Marchandise déjà remise', overruled: 'Cela n’a pas abouti', repeat: 'Déjà fait' },
     did: {
       confirmed_one: 'Vous avez confirmé cette réservation.',
       confirmed_other: 'Vous avez confirmé {{count}} réservations.',
@@ -84,18 +85,16 @@ export const sync: typeof english = {
   unreadable: {
     title: 'Des données enregistrées sont illisibles',
     actions_one:
-      '{{count}} action sur ce téléphone est endommagée et n’est peut-être pas partie. Elle a été mise de côté. Veuillez vérifier vos derniers retraits et changements.',
+      '{{count}} action sur ce téléphone est endommagée et n’a peut-être pas été envoyée. Veuillez vérifier vos derniers retraits et changements.',
     actions_other:
-      '{{count}} actions sur ce téléphone sont endommagées et ne sont peut-être pas parties. Elles ont été mises de côté. Veuillez vérifier vos derniers retraits et changements.',
-    other:
-      'Elles ont été mises de côté et vos listes se rechargent toutes seules. Aucun retrait n’est touché, mais veuillez vérifier vos derniers brouillons et photos.',
+      '{{count}} actions sur ce téléphone sont endommagées et n’ont peut-être pas été envoyées. Veuillez vérifier vos derniers retraits et changements.',
+    other: 'Aucun retrait n’est touché, mais veuillez vérifier vos derniers brouillons et photos.',
   },
   signOut: {
     label: 'Se déconnecter',
-    title_one: '{{count}} action n’est pas encore partie',
-    title_other: '{{count}} actions ne sont pas encore parties',
-    message:
-      'Ce qui attend reste sur ce téléphone et partira quand vous vous reconnecterez ici. D’ici là, votre place de marché et vos clients n’en sauront rien.',
+    title_one: '{{count}} action pas encore envoyée',
+    title_other: '{{count}} actions pas encore envoyées',
+    message: 'Rien n’est perdu, mais l’envoi attendra que vous vous reconnectiez sur ce téléphone.',
     offlineTitle: 'Se déconnecter hors ligne ?',
     offlineMessage:
       'Vos réservations sont effacées de ce téléphone, et il faut du réseau pour vous reconnecter.',
@@ -104,7 +103,7 @@ export const sync: typeof english = {
   },
   paused: 'En pause',
   otherTab: {
-    title: 'Gerla est ouvert dans un autre onglet',
+    title: 'Gerla est ouverte dans un autre onglet',
     message: 'L’app fonctionne dans un seul onglet à la fois, pour que rien ne soit perdu ni fait deux fois.',
     useHere: 'Utiliser ici',
   },

@@ -17,7 +17,7 @@ export const documents: typeof english = {
   downloaded: 'PDF scaricato',
   empty: {
     title: 'Ancora nessun documento',
-    message: 'Conteggi, fatture e note di credito compaiono qui non appena il Suo marketplace li emette.',
+    message: 'Qui compaiono conteggi, fatture e note di credito del Suo marketplace.',
   },
   problem: {
     offline: 'Questo documento non è ancora sul Suo telefono. Per scaricarlo serve una connessione.',

@@ -83,7 +83,7 @@ export const offers: typeof english = {
     shortcuts: 'Scelte rapide',
     changeOf: 'Modifica la scorta: {{name}}',
     saved: 'Scorta salvata',
-    emptyMeansUnlimited: 'Vuoto significa illimitata',
+    emptyMeansUnlimited: 'Illimitata se vuoto',
     countedIn: {
       piece: 'In pezzi',
       kg: 'In chili',

@@ -49,18 +49,12 @@ export const reservations: typeof english = {
     no_show_other: 'Conferma {{count}} mancati ritiri',
   },
   staying: {
-    collected_one: '{{count}} non può essere consegnata e resta invariata',
-    collected_other: '{{count}} non possono essere consegnate e restano invariate',
-    cancelled_one: '{{count}} non può essere annullata e resta invariata',
-    cancelled_other: '{{count}} non possono essere annullate e restano invariate',
-    no_show_one: '{{count}} non può essere segnata così e resta invariata',
-    no_show_other: '{{count}} non possono essere segnate così e restano invariate',
+    collected: 'Non si può consegnare:',
+    cancelled: 'Non si può annullare:',
+    no_show: 'Senza modifiche:',
   },
-  namesInStatus: '{{status}}: {{names}}',
-  andMore: '{{names}} e {{more}} in più',
   customers: 'Clienti',
-  otherPhone:
-    'Se qualcuno ha aiutato con un altro telefono, potrebbero esserci ancora consegne da sincronizzare. Lo colleghi prima.',
+  otherPhone: 'Qualcuno ha aiutato con un altro telefono? Ne sincronizzi prima le consegne.',
   otherDay: 'Prenotata per un altro giorno',
   otherDaySome_one: '{{count}} di queste è per un altro giorno.',
   otherDaySome_other: '{{count}} di queste sono per un altro giorno.',
@@ -70,12 +64,12 @@ export const reservations: typeof english = {
   reason: {
     label: 'Motivo',
     common: 'Cause frequenti',
-    placeholder: 'Scelga o scriva',
+    placeholder: 'O un altro motivo',
     missing: 'Scelga o scriva un motivo.',
     customerAsked: 'Richiesta del cliente',
     soldOut: 'Esaurito',
     weather: 'Maltempo',
-    calledOff: 'Ritiro disdetto',
+    calledOff: 'Ritiro annullato',
   },
   call: 'Chiama {{name}}',
   cannotCall: 'Questo dispositivo non può chiamare. Il numero è {{phone}}.',
@@ -99,8 +93,7 @@ export const reservations: typeof english = {
   },
   empty: {
     title: 'Ancora nessuna prenotazione',
-    message:
-      'I clienti possono prenotare appena un’offerta è attiva e una fascia è aperta. Le prenotazioni compaiono qui da sole.',
+    message: 'I clienti possono prenotare appena un’offerta è attiva e una fascia è aperta.',
     action: 'Vai alle fasce',
   },
   noMatch: {
@@ -115,7 +108,7 @@ export const reservations: typeof english = {
   one: 'Prenotazione',
   missing: {
     title: 'Prenotazione non trovata',
-    message: 'Questo link non porta a nessuna prenotazione del suo negozio.',
+    message: 'Questo link non porta a nessuna prenotazione del Suo negozio.',
   },
   noPhone: 'Nessun numero di telefono',
   slot: 'Fascia di ritiro',
@@ -133,6 +126,6 @@ export const reservations: typeof english = {
   by: {
     seller: 'da Lei',
     customer: 'dal cliente',
-    system: 'dalla piattaforma',
+    system: 'dal marketplace',
   },
 };

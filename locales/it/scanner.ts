@@ -7,8 +7,8 @@ export const scanner: typeof english = {
   backToCamera: 'Torna alla fotocamera',
   torch: 'Torcia',
   aim: 'Inquadri il codice QR del cliente',
-  progress_one: '{{count}} su {{expected}} ritirata',
-  progress_other: '{{count}} su {{expected}} ritirate',
+  progress_one: '{{count}} ritirata su {{expected}}',
+  progress_other: '{{count}} ritirate su {{expected}}',
   result: 'Risultato',
   verdict: {
     valid: 'Valida',
@@ -25,8 +25,7 @@ export const scanner: typeof english = {
     wrong_seller: 'Questa prenotazione è di un altro negozio. La conferma del cliente indica quale.',
     unknown_code:
       'Questo codice non corrisponde a nessuna prenotazione. Chieda la conferma o cerchi il cliente per nome.',
-    uncheckable:
-      'Questo codice non è su questo telefono. Forse la prenotazione è recente. Sarà verificato appena torna la connessione.',
+    uncheckable: 'Forse la prenotazione è recente. Gerla la verifica appena torna la connessione.',
   },
   check: {
     asking: 'Verifica online…',
@@ -43,19 +42,18 @@ export const scanner: typeof english = {
   toTake: '{{amount}} da incassare',
   entry: {
     title: 'Trova una prenotazione',
-    hint: 'Il codice di 8 caratteri o il nome di un cliente di oggi.',
+    hint: 'Per i clienti di oggi basta il nome.',
     submit: 'Verifica il codice',
     several: 'Più clienti corrispondono. Ne scelga uno qui sotto.',
     noCode: 'Nessun cliente di oggi corrisponde, e un codice ha 8 caratteri.',
     more: '{{more}} in più: continui a scrivere',
   },
   camera: {
-    denied: 'Gerla non può usare la fotocamera',
+    denied: 'Nessun accesso alla fotocamera',
     failed: 'La fotocamera non si è avviata',
-    allowInSettings:
-      'Serve a leggere i codici QR dei clienti. La autorizzi nelle impostazioni o digiti il codice.',
+    allowInSettings: 'Serve a leggere i codici QR. La autorizzi nelle impostazioni o digiti il codice.',
     allowInBrowser:
-      'Serve a leggere i codici QR dei clienti. La autorizzi nelle impostazioni del sito, accanto alla barra degli indirizzi, o digiti il codice.',
+      'Serve a leggere i codici QR. La autorizzi accanto alla barra degli indirizzi o digiti il codice.',
     maybeInUse: 'Forse la sta usando un’altra app. Riprovi o digiti il codice.',
     openSettings: 'Apri le impostazioni',
   },

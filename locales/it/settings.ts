@@ -11,7 +11,7 @@ export const settings: typeof english = {
     title: 'Luogo di ritiro abituale',
     none: 'Non indicato',
     label: 'Luogo',
-    hint: 'Proposto per ogni nuova fascia di ritiro. Le fasce esistenti mantengono il proprio.',
+    hint: 'Proposto per ogni nuova fascia di ritiro.',
     tooLong: 'Usi al massimo {{max}} caratteri.',
     unreadable: 'Questo testo contiene un carattere che non può essere salvato. Lo digiti di nuovo.',
     saved: 'Luogo salvato',

@@ -3,15 +3,16 @@ import type { slots as english } from '../en/slots';
 export const slots: typeof english = {
   new: 'Nuova fascia',
   countdown: {
-    days: 'apre tra {{days}} g {{hours}} h',
+    days_one: 'apre tra {{count}} giorno {{hours}} h',
+    days_other: 'apre tra {{count}} giorni {{hours}} h',
     hours: 'apre tra {{hours}} h {{minutes}} min',
     minutes: 'apre tra {{minutes}} min {{seconds}} s',
     ongoing: 'in corso',
     ended: 'terminata',
   },
   booked: 'Posti prenotati: {{booked}} su {{capacity}}',
-  collected_one: '{{count}} su {{expected}} ritirata',
-  collected_other: '{{count}} su {{expected}} ritirate',
+  collected_one: '{{count}} ritirata su {{expected}}',
+  collected_other: '{{count}} ritirate su {{expected}}',
   state: {
     open: 'aperta',
     full: 'aperta · al completo',
@@ -117,7 +118,7 @@ export const slots: typeof english = {
     },
     seriesSpan: '{{count}} fasce, fino a {{day}}',
     callOff: 'Annulla questo ritiro',
-    callOffHint: 'Annulla le prenotazioni con un solo motivo e chiude la fascia',
+    callOffHint: 'Annulla le prenotazioni e chiude la fascia',
     removeHint: 'Solo se nessuno ha prenotato',
     setHint: {
       open: 'I clienti possono di nuovo prenotare',
@@ -138,8 +139,7 @@ export const slots: typeof english = {
     closeHint: 'La chiusura blocca le nuove prenotazioni e mantiene quelle esistenti.',
     closeInstead_one: 'Chiudi invece la fascia',
     closeInstead_other: 'Chiudi invece {{count}} fasce',
-    failed:
-      'Gerla non ha ricevuto risposta, forse non è stato eliminato nulla. Controlli la connessione e riprovi.',
+    failed: 'Nessuna connessione. Riprovi quando c’è segnale.',
   },
   editor: {
     editTitle: 'Modifica fascia',
@@ -160,8 +160,7 @@ export const slots: typeof english = {
     created_other: '{{count}} fasce create',
     saved: 'Fascia salvata',
     overlap: 'L’orario si sovrappone alla Sua fascia di {{slot}}. Ne scelga un altro.',
-    noAnswer:
-      'Per salvare serve una connessione e Gerla non ha ricevuto risposta. I dati inseriti sono ancora qui: riprovi.',
+    noAnswer: 'Nessuna connessione. I dati inseriti sono ancora qui: riprovi quando c’è segnale.',
     refused: 'Non è stato possibile salvare. Controlli data e orari e riprovi.',
     belowBooked: '{{booked}} posti sono già prenotati. La capacità non può essere inferiore.',
   },

@@ -14,11 +14,11 @@ export const sync: typeof english = {
   },
   state: { offline: 'Offline', sending: 'Invio in corso', current: 'Tutto inviato' },
   explanation: {
-    offline: 'Continui come sempre. Ciò che fa resta su questo telefono e parte da solo.',
+    offline: 'Continui come sempre. Tutto resta su questo telefono e viene inviato appena c’è segnale.',
     sending: 'Le Sue azioni partono una dopo l’altra.',
     current: 'Su questo telefono non c’è nulla in attesa.',
   },
-  lastContact: 'Ultimo aggiornamento: {{moment}}',
+  lastContact: 'Aggiornato: {{moment}}',
   stillOffline: 'Ancora nessuna connessione. Gerla continua a provare.',
   waiting: 'In attesa di invio',
   settings: 'Impostazioni',
@@ -38,7 +38,7 @@ export const sync: typeof english = {
   notices: {
     dismiss: 'Ho capito',
     showMore: 'Mostra altre ({{count}})',
-    kind: { goodsOut: 'La merce è uscita', overruled: 'Non è andato a buon fine', repeat: 'Già fatto' },
+    kind: { goodsOut: 'Merce già consegnata', overruled: 'Non è andato a buon fine', repeat: 'Già fatto' },
     did: {
       confirmed_one: 'Ha confermato questa prenotazione.',
       confirmed_other: 'Ha confermato {{count}} prenotazioni.',
@@ -84,18 +84,16 @@ export const sync: typeof english = {
   unreadable: {
     title: 'Alcuni dati salvati sono illeggibili',
     actions_one:
-      '{{count}} azione su questo telefono è danneggiata e forse non è partita. È stata messa da parte. Controlli le ultime consegne e modifiche.',
+      '{{count}} azione su questo telefono è danneggiata e forse non è stata inviata. Controlli le ultime consegne e modifiche.',
     actions_other:
-      '{{count}} azioni su questo telefono sono danneggiate e forse non sono partite. Sono state messe da parte. Controlli le ultime consegne e modifiche.',
-    other:
-      'Sono stati messi da parte e gli elenchi si ricaricano da soli. Nessuna consegna è coinvolta, ma controlli le ultime foto e bozze.',
+      '{{count}} azioni su questo telefono sono danneggiate e forse non sono state inviate. Controlli le ultime consegne e modifiche.',
+    other: 'Nessuna consegna è coinvolta, ma controlli le ultime foto e bozze.',
   },
   signOut: {
     label: 'Esci',
-    title_one: '{{count}} azione non è ancora partita',
-    title_other: '{{count}} azioni non sono ancora partite',
-    message:
-      'Ciò che è in attesa resta su questo telefono e parte quando accede di nuovo qui. Fino ad allora il Suo marketplace e i Suoi clienti non ne sapranno nulla.',
+    title_one: '{{count}} azione non ancora inviata',
+    title_other: '{{count}} azioni non ancora inviate',
+    message: 'Nulla va perso, ma l’invio riprende solo quando accede di nuovo su questo telefono.',
     offlineTitle: 'Uscire senza connessione?',
     offlineMessage:
       'Le prenotazioni vengono rimosse da questo telefono, e per accedere di nuovo serve una connessione.',

@@ -1,8 +1,8 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
 import { button, chooseFromMenu, MARKET_OPENS, SATURDAY_MORNING, typeHours } from '@test/slots/slotScreens';
-import { expectAccessible } from '@test/support/accessibility';
 import { expect, test } from '@test/support/fixtures';
+import { expectAccessibleInBothThemes } from '@test/support/reservations';
 
 test.use({ timezoneId: 'Pacific/Auckland' });
 
@@ -44,10 +44,7 @@ test('the Dashboard and the slot screens are accessible in both themes', async (
     await shop.reserve({ status });
   async function inspect(sight) {
     await expect(sight).toBeVisible();
-    for (const colorScheme of ['dark', 'light']) {
-      await page.emulateMedia({ colorScheme });
-      await expectAccessible(page);
-    }
+    await expectAccessibleInBothThemes(page);
   }
 
   await open('/');

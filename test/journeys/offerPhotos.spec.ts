@@ -151,6 +151,10 @@ test('the camera and the gallery fill an offer up to six photos', async ({ page,
   await open(`/offers/${offer.id}`);
 
   await button(page, 'Add photo: Camera').click();
+  // In a browser, expo-camera reports ready a moment before it has a frame to take.
+  await page.waitForFunction(
+    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+  );
   await button(page, 'Take photo').click();
   await button(page, 'Done').click();
   await pick(page, ...Array(5).fill(await plainPhoto('red')), await plainPhoto('blue'));

@@ -125,7 +125,7 @@ test('with the camera denied, a typed code or a name finds the customer', async 
   const field = page.getByRole('textbox', { name: 'Code or name' });
   const enter = (text) => field.fill(text).then(() => field.press('Enter'));
   await open('/scan');
-  await expect(page.getByText('Gerla may not use the camera')).toBeVisible();
+  await expect(page.getByText('No access to the camera')).toBeVisible();
   await expectAccessibleInBothThemes(page);
 
   await enter('B0B');

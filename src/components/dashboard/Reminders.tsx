@@ -3,6 +3,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Coins from 'lucide-react-native/icons/coins';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import PackageX from 'lucide-react-native/icons/package-x';
+import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import { useTranslation } from 'react-i18next';
 
 import { Group } from '@/components/ui/Group';
@@ -10,6 +11,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { Row } from '@/components/ui/Row';
 import type { Dashboard } from '@/hooks/dashboard/useDashboard';
 import { useFormat } from '@/hooks/useFormat';
+import { useShopView } from '@/hooks/useShop';
 import { needsPacking } from '@domain/packing';
 import { takingsOf } from '@domain/takings';
 
@@ -17,10 +19,21 @@ import { takingsOf } from '@domain/takings';
 export function Reminders({ next, pendingLater, endedToday, leftOver }: Dashboard) {
   const { t } = useTranslation();
   const format = useFormat();
+  const hasOffers = useShopView((view) => view.offers.size > 0);
   const toPack = next?.reservations.filter(needsPacking).length ?? 0;
 
   return (
     <>
+      {!hasOffers && (
+        <Group>
+          <Row
+            left={<IconTile icon={ShoppingBasket} />}
+            title={t('dashboard.noOffer.title')}
+            subtitle={t('dashboard.noOffer.message')}
+            onPress={() => router.navigate('/offers/new')}
+          />
+        </Group>
+      )}
       {endedToday.map(({ slot, reservations }) => (
         <Group key={slot.id}>
           <Row

@@ -15,6 +15,7 @@ export function CrashScreen({ retry }: Pick<ErrorBoundaryProps, 'retry'>) {
       <ScrollBody>
         <ErrorState
           title={t('common.crash.title')}
+          heading={1}
           message={t('common.crash.message')}
           onRetry={() => recover(retry)}
         />

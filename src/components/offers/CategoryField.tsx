@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip } from '@/components/ui/Chip';
-import { ChipRow } from '@/components/ui/ChipRow';
+import { ChoiceRow } from '@/components/ui/ChoiceRow';
+import { Group } from '@/components/ui/Group';
 import { SelectField } from '@/components/ui/SelectField';
 import { Sheet } from '@/components/ui/Sheet';
 import { CATEGORIES, isKnownCategory } from '@domain/categories';
@@ -30,16 +30,16 @@ export function CategoryField({ value, onChange }: CategoryFieldProps) {
     <>
       <SelectField label={label} value={nameOf(value)} onPress={() => setOpen(true)} />
       <Sheet open={open} title={label} onClose={() => setOpen(false)}>
-        <ChipRow wrap label={label}>
+        <Group role="radiogroup" aria-label={label}>
           {categories.map((category) => (
-            <Chip
+            <ChoiceRow
               key={category}
-              label={nameOf(category)}
+              title={nameOf(category)}
               selected={category === value}
               onPress={() => choose(category)}
             />
           ))}
-        </ChipRow>
+        </Group>
       </Sheet>
     </>
   );

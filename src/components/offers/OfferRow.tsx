@@ -31,7 +31,8 @@ export function OfferRow({ offer, onOpen, onChangeStock }: OfferRowProps) {
   const stockWords = useStockWords();
   const uploads = useUploads(offer.id);
   const cover = useCover(offer);
-  const narrow = useWindowDimensions().width < size.narrow;
+  const { width, fontScale } = useWindowDimensions();
+  const narrow = width / fontScale < size.narrow;
 
   return (
     <Card style={styles.card}>

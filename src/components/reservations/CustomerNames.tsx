@@ -11,7 +11,7 @@ import type { Reservation } from '@domain/schemas/reservation';
 
 const MOST_ROWS = 3;
 /** Half a line shows that there is more to scroll to. */
-const LINES_IN_VIEW = 6.5;
+const LINES_IN_VIEW = 3.5;
 
 /** A few customers get a row with their goods. More share one text, which is as quick for 500 as for 5. */
 export function CustomerNames({ reservations }: { reservations: readonly Reservation[] }) {

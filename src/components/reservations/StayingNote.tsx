@@ -1,32 +1,33 @@
-import groupBy from 'lodash/groupBy';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Callout } from '@/components/ui/Callout';
+import { Text } from '@/components/ui/Text';
 import type { MoveQuestion } from '@/hooks/reservations/useMoves';
+import { createStyles } from '@/hooks/useTheme';
 import { STATUSES } from '@domain/statusTable';
+import { countByStatus } from '@domain/tally';
 
-const NAMES_SHOWN = 6;
+import { StatusBadge } from './StatusBadge';
 
-/** Says which of the chosen reservations a step leaves as they are, by the status that stands in its way. */
+/** Counts the chosen reservations that a step leaves as they are, by the status that stands in its way. */
 export function StayingNote({ reservations, to }: Pick<MoveQuestion, 'reservations' | 'to'>) {
   const { t } = useTranslation();
+  const styles = useStyles();
   if (reservations.length === 0) return null;
-
-  const byStatus = groupBy(reservations, 'status');
-  const lines = STATUSES.flatMap((status) => {
-    const all = byStatus[status]?.map(({ customerName }) => customerName);
-    if (!all) return [];
-    const first = all.slice(0, NAMES_SHOWN).join(', ');
-    const more = all.length - NAMES_SHOWN;
-    const names = more > 0 ? t('reservations.andMore', { names: first, more }) : first;
-    return t('reservations.namesInStatus', { status: t(`reservations.status.${status}`), names });
-  });
+  const counts = countByStatus(reservations);
 
   return (
-    <Callout
-      tone="warning"
-      title={t(`reservations.staying.${to}`, { count: reservations.length })}
-      message={lines.join('\n')}
-    />
+    <View accessible style={styles.note}>
+      <Text variant="label" tone="warning">
+        {t(`reservations.staying.${to}`)}
+      </Text>
+      {STATUSES.filter((status) => counts[status] > 0).map((status) => (
+        <StatusBadge key={status} status={status} count={counts[status]} />
+      ))}
+    </View>
   );
 }
+
+const useStyles = createStyles(({ space }) => ({
+  note: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+}));

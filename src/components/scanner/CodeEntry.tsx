@@ -9,6 +9,7 @@ import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useCodeEntry } from '@/hooks/scanner/useCodeEntry';
+import { createStyles } from '@/hooks/useTheme';
 import type { ScanQuery } from '@/services/backend/sellerApi';
 import { LIMITS } from '@domain/limits';
 
@@ -26,6 +27,7 @@ interface CodeEntryProps {
 /** For a flat battery, a cracked screen or a forgotten phone. */
 export function CodeEntry({ autoFocus, onFound, children }: CodeEntryProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { typed, matches, problem, type, submit } = useCodeEntry(onFound);
   const shown = matches.slice(0, MOST_SHOWN);
 
@@ -56,12 +58,14 @@ export function CodeEntry({ autoFocus, onFound, children }: CodeEntryProps) {
       <View>
         {shown.map(({ code, customerName, status }, index) => (
           <GroupItem key={code} first={index === 0} last={index === shown.length - 1}>
-            <Row
-              title={customerName}
-              subtitle={code}
-              right={<StatusBadge status={status} />}
-              onPress={() => onFound({ code })}
-            />
+            <Row title={customerName} onPress={() => onFound({ code })}>
+              <View style={styles.facts}>
+                <Text variant="caption" tone="muted">
+                  {code}
+                </Text>
+                <StatusBadge status={status} />
+              </View>
+            </Row>
           </GroupItem>
         ))}
       </View>
@@ -73,3 +77,7 @@ export function CodeEntry({ autoFocus, onFound, children }: CodeEntryProps) {
     </Panel>
   );
 }
+
+const useStyles = createStyles(({ space }) => ({
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+}));

@@ -18,6 +18,9 @@ import { guardTaps } from '@/stores/tapGuard';
 import type { ScanOutcome } from '@/sync/scanCheck';
 import { isFinal } from '@domain/statusTable';
 
+/** In the largest type, a name with more letters would push the goods out of view. */
+const LONG_NAME = 20;
+
 const REFUSED = { ground: 'scanRefused', icon: CircleX, haptic: 'error' } as const;
 const LOOKS = {
   valid: { ground: 'scanValid', icon: CircleCheck, haptic: 'success' },
@@ -64,7 +67,11 @@ export function VerdictBand({ verdict, reservation }: Omit<ScanOutcome, 'phase'>
           )}
         </View>
         {customer && (
-          <Text variant="title" tone="onDark" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
+          <Text
+            variant={customer.customerName.length > LONG_NAME ? 'heading' : 'title'}
+            tone="onDark"
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+          >
             {customer.customerName}
           </Text>
         )}

@@ -15,6 +15,7 @@ import { useCallOff } from '@/hooks/slots/useCallOff';
 import { useFormat } from '@/hooks/useFormat';
 import { oncePerTap } from '@/stores/tapGuard';
 import type { PickUp } from '@domain/pickUp';
+import { zurichDay } from '@domain/zurichTime';
 
 import { DeleteSlotSheet } from './DeleteSlotSheet';
 import { StateChoices } from './StateChoices';
@@ -43,7 +44,7 @@ export function SlotMenu({ pickUp, onDeleted }: SlotMenuProps) {
   return (
     <>
       <IconButton icon={Ellipsis} label={t('slots.actions.title')} onPress={() => setShown('menu')} />
-      <Sheet open={shown === 'menu'} title={format.slot(pickUp.slot)} onClose={close}>
+      <Sheet open={shown === 'menu'} title={format.longDay(zurichDay(pickUp.slot.startsAt))} onClose={close}>
         <StateChoices slot={pickUp.slot} onChosen={close} />
         <Group>
           {callOff.possible && (

@@ -8,22 +8,24 @@ import { Button, type ButtonProps } from './Button';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   icon: LucideIcon;
   tone?: Tone;
   title: string;
+  /** 1 where it fills a screen that has no header. */
+  heading?: 1 | 2;
   message?: string;
   /** The next step. */
   action?: ButtonProps;
 }
 
-export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps) {
+export function EmptyState({ icon, tone, title, heading = 2, message, action }: EmptyStateProps) {
   const styles = useStyles();
   return (
     <View style={styles.state}>
       <IconTile large icon={icon} tone={tone} />
       <View style={styles.texts}>
-        <Text variant="heading" heading={2} align="center">
+        <Text variant="heading" heading={heading} align="center">
           {title}
         </Text>
         {!!message && (

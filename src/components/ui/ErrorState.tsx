@@ -2,22 +2,21 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from './EmptyState';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
 
-interface ErrorStateProps {
-  title?: string;
-  message?: string;
+interface ErrorStateProps extends Partial<Pick<EmptyStateProps, 'title' | 'heading' | 'message'>> {
   onRetry: () => void;
   retrying?: boolean;
 }
 
-export function ErrorState({ title, message, onRetry, retrying }: ErrorStateProps) {
+export function ErrorState({ title, heading, message, onRetry, retrying }: ErrorStateProps) {
   const { t } = useTranslation();
   return (
     <EmptyState
       icon={TriangleAlert}
       tone="danger"
       title={title ?? t('common.loadFailed.title')}
+      heading={heading}
       message={message ?? t('common.loadFailed.message')}
       action={{ label: t('common.retry'), icon: RotateCw, busy: retrying, onPress: () => onRetry() }}
     />

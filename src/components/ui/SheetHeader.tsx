@@ -3,6 +3,7 @@ import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { TIGHT_TEXT_SCALE } from '@/constants/typography';
 import { createStyles } from '@/hooks/useTheme';
 
 import { IconButton } from './IconButton';
@@ -20,7 +21,7 @@ export function SheetHeader() {
     <View style={styles.header}>
       <View style={styles.grip} />
       <View style={styles.row}>
-        <Text variant="heading" heading={2} style={styles.title}>
+        <Text variant="heading" heading={2} maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={styles.title}>
           {title}
         </Text>
         <IconButton icon={X} label={t('common.close')} onPress={dismiss} />
@@ -39,5 +40,6 @@ const useStyles = createStyles(({ colors, space, radius, size }) => ({
     backgroundColor: colors.divider,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  title: { flex: 1 },
+  // Without a least width, a browser lets one long word push the close button out.
+  title: { flex: 1, minWidth: 0 },
 }));
