@@ -16,6 +16,7 @@ import { useCameraAccess } from '@/hooks/scanner/useCameraAccess';
 import { useHandOver } from '@/hooks/scanner/useHandOver';
 import { useInView } from '@/hooks/scanner/useInView';
 import { useScanDesk } from '@/hooks/scanner/useScanDesk';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { createStyles } from '@/hooks/useTheme';
 
@@ -28,6 +29,7 @@ export default function ScanScreen() {
   const { card, nextToken, typing, setTyping, see, open, close, finish } = useScanDesk();
   const { tapped, last, handOver } = useHandOver(finish);
   const [torch, setTorch] = useState(false);
+  useBackButton(card && close);
 
   const entering = !card && (typing || !!camera.problem);
   const aiming = !card && !entering;

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Camera, CameraView } from 'expo-camera';
 import { useKeepAwake } from 'expo-keep-awake';
-import { Linking } from 'react-native';
+import { BackHandler, Linking, Modal, Platform } from 'react-native';
 
 import { haptics } from '@/services/haptics';
 import { account } from '@/stores/account';
@@ -105,3 +106,32 @@ test('a denied camera leads to the system’s settings', async () => {
   expect(Linking.openSettings).toHaveBeenCalled();
   expect(screen.getByLabelText('Code or name')).toBeOnTheScreen();
 });
+
+test('a sheet says so itself when the phone cannot store its step', async () => {
+  const reservation = await phone.shop.reserve();
+  await phone.open(`/reservations/${reservation.id}`);
+  await press('Cancel');
+  await press('Sold out', 'radio');
+  await phone.wait(500);
+
+  jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('The disk is full'));
+  await press('Cancel reservation');
+
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText(/^Not saved/)).toBeOnTheScreen();
+});
+
+if (Platform.OS === 'android') {
+  test('the back button closes a customer’s card and leaves the scanner open', async () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    const reservation = await phone.shop.reserve({ status: 'ready' });
+    await phone.open('/scan');
+    await see(reservation);
+    expect(verdict('Valid')).toBeOnTheScreen();
+
+    const [, pressBack] = listen.mock.lastCall;
+    act(() => expect(pressBack()).toBe(true));
+
+    expect(screen.queryByRole('button', { name: 'Confirm hand-over' })).toBeNull();
+    expect(camera()).toBeTruthy();
+  });
+}

@@ -12,6 +12,7 @@ import { useListFilter } from '@/hooks/reservations/useListFilter';
 import { useMoves } from '@/hooks/reservations/useMoves';
 import { useReservationList } from '@/hooks/reservations/useReservationList';
 import { useSelection } from '@/hooks/reservations/useSelection';
+import { useBackButton } from '@/hooks/useBackButton';
 
 export default function ReservationsScreen() {
   const { t } = useTranslation();
@@ -19,6 +20,7 @@ export default function ReservationsScreen() {
   const list = useReservationList(filter);
   const selection = useSelection();
   const { move, question } = useMoves();
+  useBackButton(selection.chosen && selection.end);
 
   const selectButton = selection.chosen ? (
     <IconButton variant="primary" icon={X} label={t('reservations.selection.end')} onPress={selection.end} />

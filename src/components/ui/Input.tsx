@@ -41,6 +41,8 @@ export function Input({ label, invalid, round, left, right, ...rest }: InputProp
         aria-label={label}
         aria-invalid={invalid}
         error={invalid}
+        // iOS lifts a field of several lines above the keyboard only if the field does not scroll itself.
+        scrollEnabled={!rest.multiline}
         style={!rest.multiline && (round ? styles.low : styles.line)}
         outlineStyle={round && styles.round}
         contentStyle={[styles.text, rest.multiline && styles.lines, padding]}

@@ -1,4 +1,7 @@
-import { lazy, Suspense, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+
+import { SheetPanel } from './SheetPanel';
 
 export interface SheetProps {
   /** Open unless given, for a sheet that is only rendered when it is needed. */
@@ -9,9 +12,25 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
-// The panel brings the bottom sheet, gesture-handler and reanimated, which start-up must not pay for.
-const SheetPanel = lazy(async () => ({ default: (await import('./SheetPanel')).SheetPanel }));
+const CHANGE_OVER_MS = 60;
+const sheets = { open: 0 };
 
 export function Sheet({ open = true, ...panel }: SheetProps) {
-  return <Suspense>{open && <SheetPanel {...panel} />}</Suspense>;
+  return open && <InTurn {...panel} />;
+}
+
+/** iOS drops a modal that is presented while the one it replaces is still being dismissed. */
+function InTurn(panel: Omit<SheetProps, 'open'>) {
+  const [waiting, setWaiting] = useState(() => Platform.OS === 'ios' && sheets.open > 0);
+
+  useEffect(() => {
+    if (waiting) {
+      const timer = setTimeout(() => setWaiting(false), CHANGE_OVER_MS);
+      return () => clearTimeout(timer);
+    }
+    sheets.open += 1;
+    return () => void (sheets.open -= 1);
+  }, [waiting]);
+
+  return !waiting && <SheetPanel {...panel} />;
 }

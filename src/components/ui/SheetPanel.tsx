@@ -10,10 +10,14 @@ import { useBottomInset } from '@/hooks/useBottomInset';
 import { createStyles } from '@/hooks/useTheme';
 
 import type { SheetProps } from './Sheet';
+import { SheetFailure } from './SheetFailure';
 import { SheetHeader, SheetHeaderContext } from './SheetHeader';
 import { TapShield } from './TapShield';
 
 const SLIDE = { duration: motion.quickMs };
+
+/** A module is evaluated on first use. Using these two early takes that wait away from the first sheet. */
+export const prepareSheets = () => [BottomSheet, GestureHandlerRootView];
 
 /** The modal makes it a dialog: it keeps the focus inside, and reports Escape and Android's back button. */
 export function SheetPanel({ title, onClose, children }: Omit<SheetProps, 'open'>) {
@@ -68,7 +72,10 @@ export function SheetPanel({ title, onClose, children }: Omit<SheetProps, 'open'
                   onClose={onClose}
                 >
                   <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-                    <View style={[styles.content, { paddingBottom: bottom + space.edge }]}>{children}</View>
+                    <View style={[styles.content, { paddingBottom: bottom + space.edge }]}>
+                      {children}
+                      <SheetFailure />
+                    </View>
                   </BottomSheetScrollView>
                 </BottomSheet>
               </SheetHeaderContext>
