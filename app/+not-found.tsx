@@ -14,6 +14,7 @@ export default function NotFoundScreen() {
       <ScrollBody>
         <EmptyState
           icon={Signpost}
+          heading={1}
           title={t('common.notFound.title')}
           message={t('common.notFound.message')}
           action={{ label: t('common.notFound.home'), onPress: () => router.replace('/') }}

@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Bill } from '@/components/reservations/Bill';
 import { CustomerCard } from '@/components/reservations/CustomerCard';
@@ -9,19 +8,16 @@ import { MissingReservation } from '@/components/reservations/MissingReservation
 import { MoveSheet } from '@/components/reservations/MoveSheet';
 import { StatusBadge } from '@/components/reservations/StatusBadge';
 import { StepButtons } from '@/components/reservations/StepButtons';
-import { ToSyncBadge } from '@/components/reservations/ToSyncBadge';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Screen } from '@/components/ui/Screen';
 import { SkeletonList } from '@/components/ui/SkeletonList';
 import { useMoves } from '@/hooks/reservations/useMoves';
 import { useReservation } from '@/hooks/useRecord';
 import { useShop } from '@/hooks/useShop';
-import { createStyles } from '@/hooks/useTheme';
 import { isFinal } from '@domain/statusTable';
 
 export default function ReservationScreen() {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { id } = useLocalSearchParams<{ id: string }>();
   const lookup = useReservation(id);
   const { tryNow } = useShop();
@@ -42,12 +38,7 @@ export default function ReservationScreen() {
     <Screen
       title={reservation.code}
       back="/reservations"
-      actions={
-        <View style={styles.badges}>
-          <StatusBadge status={reservation.status} />
-          <ToSyncBadge id={id} />
-        </View>
-      }
+      actions={<StatusBadge status={reservation.status} />}
       footer={!isFinal(reservation.status) && <StepButtons reservation={reservation} onMove={move} />}
       onRefresh={tryNow}
     >
@@ -58,5 +49,3 @@ export default function ReservationScreen() {
     </Screen>
   );
 }
-
-const useStyles = createStyles(({ space }) => ({ badges: { alignItems: 'flex-end', gap: space.xs } }));

@@ -15,13 +15,19 @@ function Obstacle() {
 
   if (tab === 'working') {
     return (
-      <ErrorState title={t('common.crash.title')} message={t('sync.storageFailed')} onRetry={account.open} />
+      <ErrorState
+        heading={1}
+        title={t('common.crash.title')}
+        message={t('sync.storageFailed')}
+        onRetry={account.open}
+      />
     );
   }
   if (tab === 'insecure') {
     return (
       <EmptyState
         icon={ShieldAlert}
+        heading={1}
         tone="warning"
         title={t('sync.insecure.title')}
         message={t('sync.insecure.message')}
@@ -31,6 +37,7 @@ function Obstacle() {
   return (
     <EmptyState
       icon={AppWindow}
+      heading={1}
       title={t('sync.otherTab.title')}
       message={t('sync.otherTab.message')}
       action={{ label: t('sync.otherTab.useHere'), busy: tab === 'takingOver', onPress: workingTab.takeOver }}

@@ -51,6 +51,8 @@ export function Toast({ id, text, tone = 'success', action, onPress }: ShownToas
 const useStyles = createStyles(({ colors, space, radius, size, shadow }) => ({
   toast: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     padding: space.xs,
     borderRadius: radius.card,
@@ -61,7 +63,8 @@ const useStyles = createStyles(({ colors, space, radius, size, shadow }) => ({
   // A toast that only informs lets taps through to what lies under it.
   passive: { pointerEvents: 'none' },
   message: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: '55%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -1,4 +1,5 @@
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { createStyles } from '@/hooks/useTheme';
@@ -11,20 +12,24 @@ export function ToastHost() {
   const styles = useStyles();
   const { shown, bars } = useToasts();
   const barsHeight = bars.reduce((sum, bar) => sum + bar.height, 0);
-  const marginBottom = Math.max(useBottomInset(), barsHeight);
+  const clearance = Math.max(useBottomInset(), barsHeight);
+  const { top } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
-      <View role="status" style={[styles.toasts, { marginBottom }]}>
+      <View role="status" style={[styles.toasts, { marginTop: top }]}>
         {shown.map((toast) => (
           <Toast key={toast.id} {...toast} />
         ))}
       </View>
+      <View style={[styles.clearance, { height: clearance }]} />
     </KeyboardAvoidingView>
   );
 }
 
 const useStyles = createStyles(({ space, column }) => ({
   layer: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  // Gives way where large text would push a toast off the screen.
+  clearance: { flexShrink: 1, pointerEvents: 'none' },
   toasts: {
     ...column,
     gap: space.sm,

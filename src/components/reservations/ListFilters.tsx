@@ -1,6 +1,6 @@
 import sum from 'lodash/sum';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { ChipRow } from '@/components/ui/ChipRow';
@@ -25,6 +25,7 @@ export function ListFilters({ filter: { status, date, typed, type, change }, cou
   const { t } = useTranslation();
   const styles = useStyles();
   const { cache } = useShop();
+  const { fontScale } = useWindowDimensions();
   return (
     <>
       <View style={styles.row}>
@@ -35,7 +36,7 @@ export function ListFilters({ filter: { status, date, typed, type, change }, cou
           value={typed}
           onFocus={() => prepareSearch(cache.getState().workingSet.reservations)}
           onChangeText={type}
-          style={styles.search}
+          style={[styles.search, { flexBasis: `${Math.min(100, 50 * fontScale)}%` }]}
         />
         <DateFilter date={date} onChange={change} />
       </View>
@@ -76,5 +77,5 @@ function StatusChip({ status, count, selected, onChange }: StatusChipProps) {
 
 const useStyles = createStyles(({ space }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  search: { flexGrow: 1, flexBasis: '50%' },
+  search: { flexGrow: 1 },
 }));

@@ -130,7 +130,7 @@ const useStyles = createStyles(({ space, size, radius }) => ({
   },
   facts: {
     flexGrow: 1,
-    flexBasis: '40%',
+    flexBasis: '50%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',

@@ -19,7 +19,9 @@ export function ChipRow({ label, wrap, children }: ChipRowProps) {
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
   const row = useRef<View>(null);
-  const room = Math.min(useWindowDimensions().width, size.content);
+  const room = useWindowDimensions().width;
+  // A mouse cannot swipe.
+  const wraps = wrap || room > size.content;
 
   function reveal(chip: View) {
     if (!row.current) return;
@@ -34,12 +36,12 @@ export function ChipRow({ label, wrap, children }: ChipRowProps) {
       collapsable={false}
       role="radiogroup"
       aria-label={label}
-      style={[styles.chips, wrap ? styles.wrapped : styles.inset]}
+      style={[styles.chips, wraps ? styles.wrapped : styles.inset]}
     >
       {children}
     </View>
   );
-  if (wrap) return chips;
+  if (wraps) return chips;
 
   return (
     <ScrollView

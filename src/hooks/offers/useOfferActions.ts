@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { refusalOf } from '@/services/backend/failure';
 import { haptics } from '@/services/haptics';
 import { showToast } from '@/stores/toasts';
+import { stillOpen } from '@domain/pickUp';
 import type { Offer } from '@domain/schemas/offer';
 
 import { useShop } from '../useShop';
@@ -51,7 +52,12 @@ export function useOfferActions(offer: Offer, { onClose, onDeleted }: OfferActio
   return {
     step,
     setStatus: (status: Offer['status']) => void setStatus(status),
-    askToDelete: () => setStep({ name: 'confirm' }),
+    askToDelete() {
+      const { length: count } = stillOpen([...shop.view.getState().reservations.values()]).filter(
+        ({ items }) => items.some(({ offerId }) => offerId === offer.id),
+      );
+      setStep(count ? { name: 'reserved', count } : { name: 'confirm' });
+    },
     remove: () => void remove(),
     duplicate() {
       onClose();
