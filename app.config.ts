@@ -57,7 +57,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true }, sitemap: false }],
+    ['expo-router', { sitemap: false }],
     ['expo-camera', { ...camera, recordAudioAndroid: false }],
     ['expo-image-picker', { ...camera, photosPermission: en.permissions.photos }],
     ['expo-secure-store', { faceIDPermission: false }],

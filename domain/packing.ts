@@ -31,7 +31,6 @@ export function packingTotals(
       totals.set(key, total);
     }
   }
-  return [...totals.values()].sort((one, other) =>
-    one.nameSnapshot.localeCompare(other.nameSnapshot, language),
-  );
+  const alphabet = new Intl.Collator(language);
+  return [...totals.values()].sort((one, other) => alphabet.compare(one.nameSnapshot, other.nameSnapshot));
 }

@@ -1,16 +1,6 @@
-import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { i18n } from '@/i18n/i18n';
 import { pickLanguage } from '@domain/languages';
 
-function subscribe(onChange: () => void) {
-  i18n.on('languageChanged', onChange);
-  return () => void i18n.off('languageChanged', onChange);
-}
-
-const readTag = () => i18n.language;
-
 /** The language that the app is shown in. */
-export function useLanguage() {
-  return pickLanguage([useSyncExternalStore(subscribe, readTag)]);
-}
+export const useLanguage = () => pickLanguage([useTranslation().i18n.language]);

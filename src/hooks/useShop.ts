@@ -1,9 +1,10 @@
 import { createContext, use } from 'react';
-import { useStore } from 'zustand';
 
 import type { Shop } from '@/sync/shop';
 import type { ShopView } from '@/sync/shopView';
 import type { SyncStatus } from '@/sync/syncStatus';
+
+import { useScreenStore } from './useScreenStore';
 
 export const ShopContext = createContext<Shop | null>(null);
 
@@ -15,7 +16,7 @@ export function useShop() {
 }
 
 /** `select` must return a part that exists, not a new object: the caller redraws when that part changes. */
-export const useShopView = <Part>(select: (view: ShopView) => Part) => useStore(useShop().view, select);
+export const useShopView = <Part>(select: (view: ShopView) => Part) => useScreenStore(useShop().view, select);
 
 export const useSyncStatus = <Part>(select: (status: SyncStatus) => Part) =>
-  useStore(useShop().status, select);
+  useScreenStore(useShop().status, select);

@@ -1,7 +1,7 @@
 import { Workbox } from 'workbox-window';
 
 /**
- * Installs the service worker. A new release removes the old one's chunks and so needs a reload:
+ * Installs the service worker. A new release removes the old one's files and so needs a reload:
  * it takes over only while the seller has not touched the page, and otherwise waits for the next start.
  */
 export function keepAppOffline(mayRestart: () => boolean) {

@@ -1,4 +1,4 @@
-/** React remembers a chunk that failed to load, so only a new page helps. The first screen is the safest one. */
+/** A new page also drops the state that caused the crash. The first screen is the safest one. */
 export function recover() {
   window.location.assign('/');
 }

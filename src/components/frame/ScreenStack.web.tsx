@@ -20,4 +20,4 @@ function HiddenWhileCovered({ children }: { children: ReactNode }) {
   return <View style={[styles.screen, !focused && styles.covered]}>{children}</View>;
 }
 
-const styles = StyleSheet.create({ screen: { flex: 1 }, covered: { visibility: 'hidden' } });
+const styles = StyleSheet.create({ screen: { flex: 1 }, covered: { contentVisibility: 'hidden' } });

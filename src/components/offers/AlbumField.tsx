@@ -1,6 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -12,10 +12,9 @@ import { LIMITS } from '@domain/limits';
 
 import { AddPhotoButton } from './AddPhotoButton';
 import { AlbumProblems } from './AlbumProblems';
+import { PhotoCamera } from './PhotoCamera';
 import { PhotoRow } from './PhotoRow';
-
-const PhotoViewer = lazy(async () => ({ default: (await import('./PhotoViewer')).PhotoViewer }));
-const PhotoCamera = lazy(async () => ({ default: (await import('./PhotoCamera')).PhotoCamera }));
+import { PhotoViewer } from './PhotoViewer';
 
 const LARGEST_CELL = size.illustration + space.xl;
 
@@ -67,12 +66,11 @@ export function AlbumField({ album }: { album: Album }) {
         </Text>
       )}
       <AlbumProblems album={album} />
-      <Suspense>
-        {viewing !== null && (
-          <PhotoViewer album={album} initialIndex={viewing} onClose={() => setViewing(null)} />
-        )}
-        {shooting && <PhotoCamera album={album} onClose={() => setShooting(false)} />}
-      </Suspense>
+
+      {viewing !== null && (
+        <PhotoViewer album={album} initialIndex={viewing} onClose={() => setViewing(null)} />
+      )}
+      {shooting && <PhotoCamera album={album} onClose={() => setShooting(false)} />}
     </>
   );
 }

@@ -1,8 +1,9 @@
-import { lazy, Suspense, useDeferredValue } from 'react';
+import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { AlbumPhoto } from '@/hooks/offers/useAlbum';
 
+import { DraggablePhotoRow } from './DraggablePhotoRow';
 import { PhotoTile } from './PhotoTile';
 
 export interface PhotoRowProps {
@@ -11,10 +12,6 @@ export interface PhotoRowProps {
   onOpen: (index: number) => void;
   onArrange: (ids: string[]) => void;
 }
-
-const DraggablePhotoRow = lazy(async () => ({
-  default: (await import('./DraggablePhotoRow')).DraggablePhotoRow,
-}));
 
 /** The photos show at once. Dragging, which brings reanimated and gesture-handler, follows when there are two. */
 export function PhotoRow(props: PhotoRowProps) {
@@ -28,7 +25,7 @@ export function PhotoRow(props: PhotoRowProps) {
   );
   const draggable = useDeferredValue(photos.length > 1, false);
 
-  return <Suspense fallback={still}>{draggable ? <DraggablePhotoRow {...props} /> : still}</Suspense>;
+  return draggable ? <DraggablePhotoRow {...props} /> : still;
 }
 
 const styles = StyleSheet.create({ row: { flexDirection: 'row' } });

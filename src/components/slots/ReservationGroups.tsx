@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { MoveSheet } from '@/components/reservations/MoveSheet';
 import { GroupItem } from '@/components/ui/Group';
@@ -16,10 +16,6 @@ import { StatusHeading } from './StatusHeading';
 type Line =
   | { kind: 'heading'; status: Status; group: readonly Reservation[] }
   | { kind: 'customer'; reservation: Reservation; first: boolean; last: boolean };
-
-/** FlashList otherwise fills the screen two rows at a time, with a layout after each pair. */
-const IN_ONE_PASS = { initialDrawBatchSize: 8 };
-const DRAW_DISTANCE = 200;
 
 function linesOf(reservations: readonly Reservation[]) {
   const groups = groupBy(reservations, 'status');
@@ -45,8 +41,6 @@ interface ReservationGroupsProps extends PickUp {
 export function ReservationGroups({ slot, reservations, packing, header }: ReservationGroupsProps) {
   const shop = useShop();
   const { move, question } = useMoves();
-  // The first frame draws only the rows in view.
-  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
 
   return (
     <>
@@ -56,8 +50,6 @@ export function ReservationGroups({ slot, reservations, packing, header }: Reser
         data={linesOf(reservations)}
         // By place: "Confirm all" then changes no text, and after a step the focus rests on the next customer.
         keyExtractor={(_, index) => String(index)}
-        drawDistance={drawDistance}
-        overrideProps={IN_ONE_PASS}
         getItemType={(line) => line.kind}
         onRefresh={shop.tryNow}
         renderItem={({ item, index }) =>

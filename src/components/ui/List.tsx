@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode, type Ref } from 'react';
 import { View } from 'react-native';
 
 import { ListCell } from './ListCell';
@@ -26,6 +26,9 @@ const FROM_THE_TOP = { disabled: true };
 /** FlashList's own figure for phones. On the web it would draw twice as far beyond the edges. */
 const DRAW_DISTANCE = 250;
 
+/** FlashList otherwise fills the screen two rows at a time, with a layout after each pair. */
+const IN_ONE_PASS = { initialDrawBatchSize: 8 };
+
 function Gap() {
   return <View style={useBodyStyles().gap} />;
 }
@@ -33,6 +36,8 @@ function Gap() {
 /** The body of a `<Screen list>`. */
 export function List<Item>({ onRefresh, header, empty, flush, ...rest }: ListProps<Item>) {
   const styles = useBodyStyles();
+  // The first frame draws only the rows in view.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
   return (
     <View style={styles.frame}>
       <FlashList
@@ -40,7 +45,8 @@ export function List<Item>({ onRefresh, header, empty, flush, ...rest }: ListPro
         maintainVisibleContentPosition={FROM_THE_TOP}
         contentContainerStyle={{ ...styles.content, ...styles.grow }}
         refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={drawDistance}
+        overrideProps={IN_ONE_PASS}
         CellRendererComponent={ListCell}
         ItemSeparatorComponent={flush ? undefined : Gap}
         ListHeaderComponent={header}

@@ -1,10 +1,9 @@
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { motion, opacity, space } from '@/constants/spacing';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 
-// These use CSS. In a browser, Animated renders through React on every frame, and each of those renders
-// restarts the work on a lazily loaded screen, which then never appears.
+// These use CSS. In a browser, Animated renders through React on every frame.
 
 export function Slide({ x, style, ...rest }: ViewProps & { x: number }) {
   const moves = !useReducedMotion();
@@ -21,17 +20,14 @@ export function Pulse({ style, ...rest }: ViewProps) {
   return <View style={[style, moves && styles.pulse]} {...rest} />;
 }
 
-/** react-native-web has this style, but Expo's types for it do not. */
-const keyframes = (frames: Record<string, ViewStyle>) => ({ animationKeyframes: [frames] });
-
 const styles = StyleSheet.create({
   slide: { transitionProperty: 'transform', transitionDuration: `${motion.quickMs}ms` },
   rise: {
-    ...keyframes({ from: { transform: `translateY(${space.lg}px)` } }),
+    animationKeyframes: [{ from: { transform: `translateY(${space.lg}px)` } }],
     animationDuration: `${motion.quickMs}ms`,
   },
   pulse: {
-    ...keyframes({ to: { opacity: opacity.disabled } }),
+    animationKeyframes: [{ to: { opacity: opacity.disabled } }],
     animationDuration: `${motion.pulseMs}ms`,
     animationDirection: 'alternate',
     animationIterationCount: 'infinite',

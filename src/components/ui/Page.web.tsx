@@ -26,5 +26,5 @@ export function Page({ title, style, children }: PageProps) {
 const useStyles = createStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.background },
   // A tab that was left stays mounted behind the open one, where the Tab key would still reach it.
-  away: { visibility: 'hidden' },
+  away: { contentVisibility: 'hidden' },
 }));

@@ -1,8 +1,9 @@
+import mapValues from 'lodash/mapValues';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { TextTone } from '@/constants/theme';
 import type { TextVariant } from '@/constants/typography';
-import { createStyles, useTheme } from '@/hooks/useTheme';
+import { createStyles } from '@/hooks/useTheme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -14,12 +15,12 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', tone = 'default', align, heading, style, ...rest }: TextProps) {
   const styles = useStyles();
-  const { foreground } = useTheme();
+  const tones = useTones();
   return (
     <NativeText
       role={heading && 'heading'}
       aria-level={heading}
-      style={[styles[variant], align && styles[align], { color: foreground[tone] }, style]}
+      style={[styles[variant], align && styles[align], tones[tone], style]}
       {...rest}
     />
   );
@@ -30,3 +31,5 @@ const useStyles = createStyles(({ typography }) => ({
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
 }));
+
+const useTones = createStyles(({ foreground }) => mapValues(foreground, (color) => ({ color })));

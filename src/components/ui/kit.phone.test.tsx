@@ -15,9 +15,7 @@ import { Screen } from './Screen';
 import { StepperField } from './StepperField';
 import { TextField } from './TextField';
 
-/** A lazily loaded part is compiled on first use. */
-const LAZY = { timeout: 45_000 };
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }, LAZY));
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 beforeEach(() => chooseLanguage('en'));
 
@@ -104,7 +102,7 @@ describe('an editor', () => {
   test('with changes asks first, and Android’s back button only closes the question', async () => {
     openAndType();
     await press('Back');
-    await screen.findByRole('button', { name: 'Keep editing' }, LAZY);
+    await screen.findByRole('button', { name: 'Keep editing' });
     fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
     expect(screen.queryByRole('button', { name: 'Keep editing' })).toBeNull();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Alp cheese');

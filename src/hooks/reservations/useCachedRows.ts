@@ -1,6 +1,5 @@
-import { useStore } from 'zustand';
-
 import { useClock } from '@/hooks/useClock';
+import { useScreenStore } from '@/hooks/useScreenStore';
 import { useShop, useShopView } from '@/hooks/useShop';
 import { searchReservations } from '@/sync/findReservations';
 import { reservationsBySlot, slotsByStart } from '@/sync/lookups';
@@ -10,7 +9,7 @@ import { zurichDay, type Day } from '@domain/zurichTime';
 
 /** No queued action changes the order, so it is taken from the cache and a tap sorts nothing. */
 function usePickUpOrder(date: Day | undefined) {
-  const { slots, reservations } = useStore(useShop().cache, (cache) => cache.workingSet);
+  const { slots, reservations } = useScreenStore(useShop().cache, (cache) => cache.workingSet);
   return useClock((now) => nearestFirst(slotsByStart(slots), now))
     .filter((slot) => !date || zurichDay(slot.startsAt) === date)
     .flatMap((slot) => byCustomerName(reservationsBySlot(reservations).get(slot.id) ?? []));
