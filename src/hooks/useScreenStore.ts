@@ -21,7 +21,12 @@ function redrawSoon(redraw: () => void) {
 /** Like Zustand's `useStore`, but a tap never waits for the screens that are mounted out of view. */
 export function useScreenStore<State, Part>(store: StoreApi<State>, select: (state: State) => Part) {
   const screen = use(NavigationContext);
-  const subscribe = (redraw: () => void) =>
-    store.subscribe(() => (screen?.isFocused() === false ? redrawSoon(redraw) : redraw()));
+  const subscribe = (redraw: () => void) => {
+    const stops = [
+      store.subscribe(() => (screen?.isFocused() === false ? redrawSoon(redraw) : redraw())),
+      screen?.addListener('focus', redraw),
+    ];
+    return () => stops.forEach((stop) => stop?.());
+  };
   return useSyncExternalStore(subscribe, () => select(store.getState()));
 }

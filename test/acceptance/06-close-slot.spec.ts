@@ -12,7 +12,7 @@ test('Close slot', async ({ page, shop, open }) => {
   await button(page, /3 \/ 20 closed/).click();
   await expect(page.getByRole('heading', { name: 'confirmed · 3' })).toBeVisible();
   for (const reservation of reservations) {
-    await expect(page.getByText(reservation.customerName)).toBeVisible();
+    await expect(page.getByRole('button', { name: `${reservation.customerName} CHF` })).toBeVisible();
     expect(await shop.reservation(reservation)).toEqual(reservation);
   }
 });

@@ -28,6 +28,7 @@ test('a new seller’s first offer is accessible in both themes, on the smallest
   await field(page, 'Price in CHF').fill('32.50');
   await expectAccessibleInBothThemes(page);
   await button(page, 'Save').click();
+  await page.getByRole('tab', { name: 'Offers' }).click();
   await offerRow(page, name).waitFor();
   await expectAccessibleInBothThemes(page);
 
