@@ -1,3 +1,4 @@
+import { byCustomerName } from '@domain/pickUpOrder';
 import type { Reservation } from '@domain/schemas/reservation';
 import type { PickupSlot } from '@domain/schemas/slot';
 
@@ -15,6 +16,8 @@ export function perVersion<Source extends object, Result>(derive: (source: Sourc
 export const slotsByStart = perVersion((slots: ById<PickupSlot>): readonly PickupSlot[] =>
   [...slots.values()].sort((one, other) => (one.startsAt < other.startsAt ? -1 : 1)),
 );
+
+export const inNameOrder = perVersion(byCustomerName<Reservation>);
 
 export const reservationsBySlot = perVersion(
   (reservations: ById<Reservation>): ById<readonly Reservation[]> => {

@@ -2,11 +2,10 @@ import { Tabs } from 'expo-router/js-tabs';
 
 import { RelabelledLast } from '@/components/frame/RelabelledLast';
 import { TabBar } from '@/components/frame/TabBar';
-import { prepareSheets } from '@/components/ui/SheetPanel';
-import { usePreloadedTabs } from '@/hooks/usePreloadedTabs';
+import { usePreloading } from '@/hooks/usePreloading';
 
 export default function TabsLayout() {
-  const preloaded = usePreloadedTabs(prepareSheets);
+  const preloaded = usePreloading();
   return (
     <RelabelledLast>
       <Tabs

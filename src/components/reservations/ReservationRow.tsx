@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { Move } from '@/hooks/reservations/useMoves';
 import { useFormat } from '@/hooks/useFormat';
+import { useShopView } from '@/hooks/useShop';
 import { createStyles } from '@/hooks/useTheme';
 import type { Reservation } from '@domain/schemas/reservation';
 import type { PickupSlot } from '@domain/schemas/slot';
@@ -30,7 +31,7 @@ interface ReservationRowProps {
 }
 
 export function ReservationRow({
-  reservation,
+  reservation: listed,
   slot,
   today,
   selected,
@@ -40,6 +41,7 @@ export function ReservationRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
+  const reservation = useShopView((view) => view.reservations.get(listed.id)) ?? listed;
   const { id, code, customerName, status, paymentState, totalRappen } = reservation;
   const selecting = selected !== undefined;
   const step = nextStep(status);

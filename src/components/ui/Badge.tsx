@@ -1,11 +1,13 @@
+import mapValues from 'lodash/mapValues';
 import type { LucideIcon } from 'lucide-react-native';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
-import { createStyles, useTheme } from '@/hooks/useTheme';
+import { createStyles } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useGrounds } from './useGrounds';
 
 interface BadgeProps {
   label: string;
@@ -20,11 +22,12 @@ interface BadgeProps {
 
 export function Badge({ label, tone = 'neutral', icon, dot = true, dashed, style }: BadgeProps) {
   const styles = useStyles();
-  const { text, ground } = useTheme().tones[tone];
+  const ground = useGrounds()[tone];
+  const ink = useInks()[tone];
   return (
-    <View style={[styles.badge, dashed ? styles.dashed : { backgroundColor: ground }, style]}>
+    <View style={[styles.badge, dashed ? styles.dashed : ground, style]}>
       {icon && <Icon icon={icon} size="xs" tone={tone} />}
-      {!icon && dot && <View style={[styles.dot, { backgroundColor: text }]} />}
+      {!icon && dot && <View style={[styles.dot, ink]} />}
       <Text variant="badge" tone={tone} style={styles.label}>
         {label}
       </Text>
@@ -46,3 +49,5 @@ const useStyles = createStyles(({ colors, space, radius, size }) => ({
   dot: { width: size.dot, height: size.dot, borderRadius: radius.pill },
   label: { flexShrink: 1 },
 }));
+
+const useInks = createStyles(({ tones }) => mapValues(tones, ({ text }) => ({ backgroundColor: text })));

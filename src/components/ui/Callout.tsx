@@ -6,10 +6,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { createStyles, useTheme } from '@/hooks/useTheme';
+import { createStyles } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useGrounds } from './useGrounds';
 
 const LOOKS = {
   info: { tone: 'info', icon: Info },
@@ -30,12 +31,12 @@ interface CalloutProps {
 export function Callout({ tone = 'info', title, message, icon, children }: CalloutProps) {
   const styles = useStyles();
   const look = LOOKS[tone];
-  const { ground } = useTheme().tones[look.tone];
+  const ground = useGrounds()[look.tone];
   const urgent = tone === 'error';
   useAnnouncement(urgent ? message : undefined);
 
   return (
-    <View style={[styles.callout, { backgroundColor: ground }]}>
+    <View style={[styles.callout, ground]}>
       <Icon icon={icon ?? look.icon} tone={look.tone} />
       <View style={styles.body}>
         <View role={urgent ? 'alert' : undefined}>

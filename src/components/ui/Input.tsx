@@ -7,6 +7,8 @@ import { createStyles } from '@/hooks/useTheme';
 
 import { usePaperTheme } from './usePaperTheme';
 
+const ONE_BUTTON = size.touch + space.xxs;
+
 type ThemedProps = 'style' | 'selectionColor' | 'cursorColor';
 
 export interface InputProps extends Omit<TextInputProps, ThemedProps> {
@@ -26,7 +28,7 @@ export interface InputProps extends Omit<TextInputProps, ThemedProps> {
 export function Input({ label, invalid, round, left, right, ...rest }: InputProps) {
   const styles = useStyles();
   const paperTheme = usePaperTheme();
-  const [rightWidth, setRightWidth] = useState(0);
+  const [rightWidth, setRightWidth] = useState(ONE_BUTTON);
   // Inline, because in a browser Paper's own inline padding would win over a style sheet's.
   const padding = {
     paddingLeft: left ? size.touch : space.lg,

@@ -23,8 +23,8 @@ interface ListProps<Item> extends Omit<FlashListProps<Item>, OwnedProps> {
 /** FlashList otherwise holds on to the first row in view, which hides the rows that a new filter puts above it. */
 const FROM_THE_TOP = { disabled: true };
 
-/** FlashList's own figure for phones. On the web it would draw twice as far beyond the edges. */
-const DRAW_DISTANCE = 250;
+/** About a row beyond each edge. Every further one would be redrawn with each letter of a search. */
+const DRAW_DISTANCE = 130;
 
 /** FlashList otherwise fills the screen two rows at a time, with a layout after each pair. */
 const IN_ONE_PASS = { initialDrawBatchSize: 8 };

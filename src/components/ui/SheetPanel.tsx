@@ -16,9 +16,6 @@ import { TapShield } from './TapShield';
 
 const SLIDE = { duration: motion.quickMs };
 
-/** A module is evaluated on first use. Using these two early takes that wait away from the first sheet. */
-export const prepareSheets = () => [BottomSheet, GestureHandlerRootView];
-
 /** The modal makes it a dialog: it keeps the focus inside, and reports Escape and Android's back button. */
 export function SheetPanel({ title, onClose, children }: Omit<SheetProps, 'open'>) {
   const styles = useStyles();

@@ -1,7 +1,9 @@
 import { View, type ViewProps } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
-import { createStyles, useTheme } from '@/hooks/useTheme';
+import { createStyles } from '@/hooks/useTheme';
+
+import { useGrounds } from './useGrounds';
 
 export interface TileProps extends ViewProps {
   tone?: Tone;
@@ -11,8 +13,8 @@ export interface TileProps extends ViewProps {
 /** The tinted square at the start of a row, or large above an empty state. */
 export function Tile({ tone = 'brand', large, style, ...rest }: TileProps) {
   const styles = useStyles();
-  const { ground } = useTheme().tones[tone];
-  return <View style={[styles.tile, large && styles.large, { backgroundColor: ground }, style]} {...rest} />;
+  const ground = useGrounds()[tone];
+  return <View style={[styles.tile, large && styles.large, ground, style]} {...rest} />;
 }
 
 const useStyles = createStyles(({ radius, size }) => ({

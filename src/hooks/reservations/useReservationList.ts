@@ -13,10 +13,10 @@ import { useOlderReservations } from './useOlderReservations';
 /** The rows for a filter: the cached ones, nearest pick-up first, then older ones as they come from the server. */
 export function useReservationList({ status, date, q, typed }: ListFilter & { typed: string }) {
   const shop = useShop();
-  const { loaded, firstDay, slots, current } = useShopView((view) => view);
-  const search = useDeferredValue(typed);
+  // A row follows its reservation by itself, so a tap does not wait for the list.
+  const { loaded, firstDay, slots, reservations, current } = useDeferredValue(useShopView((view) => view));
   const [endReached, setEndReached] = useState(false);
-  const cached = useCachedRows({ status, date, q: search });
+  const cached = useCachedRows(reservations, { status, date, q: typed });
 
   // A day or a search finds few enough to load every status, so the chips can count them.
   const narrowed = Boolean(date || q);
@@ -27,13 +27,14 @@ export function useReservationList({ status, date, q, typed }: ListFilter & { ty
     wanted,
   );
   const fetched = reachesBack && pages ? pages.flatMap(({ items }) => items) : [];
-  const older = searchReservations(fetched, search).map(current);
+  const older = searchReservations(fetched, typed).map(current);
   const hasOlder = reachesBack && !complete;
+  const counts = useDeferredValue(countByStatus(narrowed ? [...cached.found, ...older] : cached.found));
 
   return {
     loaded,
     rows: [...cached.rows, ...inStatus(older, status)],
-    counts: countByStatus(narrowed ? [...cached.found, ...older] : cached.found),
+    counts,
     slotOf: ({ slotId }: Reservation) => slots.get(slotId) ?? pages?.at(-1)?.slots.get(slotId),
     /** Null once no older reservation can be missing from the rows. */
     older: hasOlder ? { before: firstDay, unreachable, loading, loadMore } : null,

@@ -3,9 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useSlot, type Lookup } from '@/hooks/useRecord';
 import { useShop, useShopView } from '@/hooks/useShop';
 import { allPages } from '@/services/backend/allPages';
-import { reservationsBySlot } from '@/sync/lookups';
+import { inNameOrder, reservationsBySlot } from '@/sync/lookups';
 import type { PickUp } from '@domain/pickUp';
-import { byCustomerName } from '@domain/pickUpOrder';
 
 /** A slot with its reservations by customer name: from the cache, or from the server if it is older. */
 export function usePickUp(slotId: string): Lookup<PickUp> {
@@ -24,7 +23,7 @@ export function usePickUp(slotId: string): Lookup<PickUp> {
   );
 
   const known = current ? data?.items.map(current) : (cached ?? []);
-  const reservations = known && byCustomerName(known);
+  const reservations = known && inNameOrder(known);
   if (slot.state !== 'found') return slot;
   if (reservations) return { state: 'found', record: { slot: slot.record, reservations } };
   return isError ? { state: 'failed', retry: () => void refetch() } : { state: 'loading' };
