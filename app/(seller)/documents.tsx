@@ -35,6 +35,7 @@ export default function DocumentsScreen() {
       <List
         key={year}
         data={groups}
+        screenful={5}
         keyExtractor={({ key }) => key}
         renderItem={({ item }) => <PeriodGroup group={item} actions={actions} />}
         empty={loaded ? noDocuments : <ShopNotLoaded />}

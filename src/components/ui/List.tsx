@@ -18,6 +18,8 @@ interface ListProps<Item> extends Omit<FlashListProps<Item>, OwnedProps> {
   empty?: ReactNode;
   /** No gap between rows, for `GroupItem`s. */
   flush?: boolean;
+  /** How many rows fill a phone's screen. FlashList otherwise adds two at a time, with a layout after each pair. */
+  screenful?: number;
 }
 
 /** FlashList otherwise holds on to the first row in view, which hides the rows that a new filter puts above it. */
@@ -26,15 +28,12 @@ const FROM_THE_TOP = { disabled: true };
 /** About a row beyond each edge. Every further one would be redrawn with each letter of a search. */
 const DRAW_DISTANCE = 130;
 
-/** FlashList otherwise fills the screen two rows at a time, with a layout after each pair. */
-const IN_ONE_PASS = { initialDrawBatchSize: 8 };
-
 function Gap() {
   return <View style={useBodyStyles().gap} />;
 }
 
 /** The body of a `<Screen list>`. */
-export function List<Item>({ onRefresh, header, empty, flush, ...rest }: ListProps<Item>) {
+export function List<Item>({ onRefresh, header, empty, flush, screenful = 8, ...rest }: ListProps<Item>) {
   const styles = useBodyStyles();
   // The first frame draws only the rows in view.
   const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
@@ -46,7 +45,7 @@ export function List<Item>({ onRefresh, header, empty, flush, ...rest }: ListPro
         contentContainerStyle={{ ...styles.content, ...styles.grow }}
         refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
         drawDistance={drawDistance}
-        overrideProps={IN_ONE_PASS}
+        overrideProps={{ initialDrawBatchSize: screenful }}
         CellRendererComponent={ListCell}
         ItemSeparatorComponent={flush ? undefined : Gap}
         ListHeaderComponent={header}
