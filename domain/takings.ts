@@ -20,7 +20,8 @@ const sumOf = (sales: readonly Sale[]) => ({
 
 /** Adds up the totals as each customer pays them, already rounded, so that the till matches to the rappen. */
 export function takingsOf(sales: readonly Sale[]) {
-  const under = (...kinds: (TakingsKind | null)[]) => sales.filter((sale) => kinds.includes(takingsKindOf(sale)));
+  const under = (...kinds: (TakingsKind | null)[]) =>
+    sales.filter((sale) => kinds.includes(takingsKindOf(sale)));
   return {
     paidOnline: sumOf(under('paidOnline')),
     takenAtPickUp: sumOf(under('takenAtPickUp')),

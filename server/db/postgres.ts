@@ -22,10 +22,12 @@ function namingStatements(pool: Pool): PostgresPool {
       // Another server's migration can spoil a kept plan for good, so a connection with a failure is replaced.
       let hasFailed = false;
       const query = (text: string, values: unknown[]): unknown =>
-        client.query({ text, values, name: values.length > 0 ? nameOf(text) : undefined }).catch((error: unknown) => {
-          hasFailed = true;
-          throw error;
-        });
+        client
+          .query({ text, values, name: values.length > 0 ? nameOf(text) : undefined })
+          .catch((error: unknown) => {
+            hasFailed = true;
+            throw error;
+          });
       return { query: query as PostgresPoolClient['query'], release: () => client.release(hasFailed) };
     },
     end: () => pool.end(),
