@@ -3,9 +3,18 @@ import { useEffect, useState } from 'react';
 
 import { applyLanguage } from '@/i18n/language';
 import { loadFonts } from '@/services/fonts';
-import { keepAppOffline } from '@/services/offlineApp';
+import { keepAppOffline, takeUpWaitingRelease } from '@/services/offlineApp';
 import { workingTab } from '@/stores/account';
 import { usePreferences } from '@/stores/preferences';
+
+async function startUp() {
+  // A browser may refuse service workers, as in a private window.
+  await takeUpWaitingRelease().catch(() => undefined);
+  // Without ours, the system's font and the device's language still make a working app.
+  await Promise.allSettled([loadFonts(), usePreferences.persist.rehydrate(), workingTab.claim()]);
+  applyLanguage();
+  keepAppOffline(() => workingTab.store.getState() === 'working');
+}
 
 /** Loads the fonts, the language and the sign-in, and says when the first screen can be drawn. */
 export function useStartUp() {
@@ -13,14 +22,7 @@ export function useStartUp() {
   const deviceLocales = useLocales();
 
   useEffect(() => {
-    // Without ours, the system's font and the device's language still make a working app.
-    void Promise.allSettled([loadFonts(), usePreferences.persist.rehydrate(), workingTab.claim()]).then(
-      () => {
-        applyLanguage();
-        setReady(true);
-        keepAppOffline(() => workingTab.store.getState() === 'working');
-      },
-    );
+    void startUp().then(() => setReady(true));
   }, []);
 
   // Android keeps the app running when the device's language changes.

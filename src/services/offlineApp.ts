@@ -1,2 +1,4 @@
 /** An installed app is on the phone already. */
-export function keepAppOffline(_mayRestart: () => boolean) {}
+export function keepAppOffline(_worksHere: () => boolean) {}
+
+export async function takeUpWaitingRelease() {}

@@ -112,10 +112,11 @@ test('a sheet says so itself when the phone cannot store its step', async () => 
   await phone.open(`/reservations/${reservation.id}`);
   await press('Cancel');
   await press('Sold out', 'radio');
-  await phone.wait(500);
 
-  jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('The disk is full'));
-  await press('Cancel reservation');
+  await jest.mocked(AsyncStorage.multiSet).withImplementation(
+    () => Promise.reject(new Error('The disk is full')),
+    () => press('Cancel reservation'),
+  );
 
   expect(within(screen.UNSAFE_getByType(Modal)).getByText(/^Not saved/)).toBeOnTheScreen();
 });
