@@ -14,7 +14,7 @@ export const CATEGORIES = [
   'crafts',
   'other',
 ] as const;
-export type Category = (typeof CATEGORIES)[number];
+type Category = (typeof CATEGORIES)[number];
 
 export const DEFAULT_CATEGORY: Category = 'other';
 

@@ -2,7 +2,7 @@ import type { Language } from './languages';
 import { fromThousandths, toThousandths } from './quantity';
 import type { Reservation, ReservationItem } from './schemas/reservation';
 
-export interface PackingTotal extends Omit<ReservationItem, 'unitPriceRappen'> {
+interface PackingTotal extends Omit<ReservationItem, 'unitPriceRappen'> {
   key: string;
   /** The part of `quantity` that the seller has not confirmed yet. */
   pendingQuantity: number;

@@ -6,7 +6,7 @@ export type Reading<Value, Problem> = { ok: true; value: Value } | { ok: false; 
 
 export type PriceProblem = 'empty' | 'not_a_number' | 'too_small' | 'too_large' | 'too_many_decimals';
 export type CountProblem = 'empty' | 'not_a_number' | 'too_small' | 'too_large' | 'not_whole';
-export type TimeProblem = 'empty' | 'not_a_time' | 'no_such_time';
+type TimeProblem = 'empty' | 'not_a_time' | 'no_such_time';
 
 const means = <Value>(value: Value) => ({ ok: true, value }) as const;
 const refuse = <Problem extends string>(problem: Problem) => ({ ok: false, problem }) as const;

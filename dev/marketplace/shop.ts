@@ -20,7 +20,7 @@ import { drawDocument, type DocumentContent } from './documentPdf';
 
 type Identified = { id: string };
 type SlotWish = Partial<NewSlots> & { startsInMinutes?: number; minutes?: number };
-export type ReservationWish = Partial<Omit<NewReservation, 'slotId'>> & {
+type ReservationWish = Partial<Omit<NewReservation, 'slotId'>> & {
   slot?: PickupSlot;
   offer?: Identified;
   quantity?: number;

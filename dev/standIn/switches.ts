@@ -10,7 +10,7 @@ export const FAULTS = [
   'conflict',
   'server_error',
 ] as const;
-export type Fault = (typeof FAULTS)[number];
+type Fault = (typeof FAULTS)[number];
 
 const MAX_LATENCY_MS = 60_000;
 /** Only a change to one record can conflict. */
@@ -25,7 +25,7 @@ export const switchChangeSchema = z
   })
   .partial();
 
-export interface SwitchChange extends Omit<z.infer<typeof switchChangeSchema>, 'only'> {
+interface SwitchChange extends Omit<z.infer<typeof switchChangeSchema>, 'only'> {
   only?: string | RegExp;
 }
 

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 const SHORT_MS = 3000;
 const LONG_MS = 6000;
 
-export interface ToastRequest {
+interface ToastRequest {
   text: string;
   /** `success` unless given. */
   tone?: 'success' | 'info' | 'error';

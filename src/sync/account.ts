@@ -18,7 +18,7 @@ export interface Departure {
   waiting: number;
 }
 
-export type AccountState =
+type AccountState =
   | { phase: 'closed' }
   | { phase: 'signed_out'; departure: Departure | null }
   | { phase: 'signed_in'; shop: Shop }

@@ -15,6 +15,11 @@ test('Offline queue', async ({ page, context, shop, open, watchdog }) => {
   await expect(offlineBanner(page)).toHaveText(/Offline · as of .*\d\d:\d\d · 1 to sync/);
   expect((await shop.reservation(reservation)).status).toBe('confirmed');
 
+  await row.getByText(reservation.code).click();
+  await page.getByRole('heading', { name: reservation.code }).waitFor();
+  await expect(page.getByRole('main').getByText('to sync', { exact: true })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+
   await context.setOffline(false);
   await expect.poll(async () => (await shop.reservation(reservation)).status).toBe('ready');
   await expect(offlineBanner(page)).toBeHidden();

@@ -5,7 +5,7 @@ import type { TextTone } from '@/constants/theme';
 import type { TextVariant } from '@/constants/typography';
 import { createStyles } from '@/hooks/useTheme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: TextTone;
   align?: 'center' | 'right';

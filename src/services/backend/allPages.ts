@@ -1,7 +1,7 @@
 import { LIMITS } from '@domain/limits';
 import type { Page, Paging } from '@domain/schemas/page';
 
-export interface WholeList<Item> {
+interface WholeList<Item> {
   items: Item[];
   firstRevision: string;
 }

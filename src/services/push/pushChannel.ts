@@ -1,4 +1,4 @@
-export interface PushContent {
+interface PushContent {
   title: string;
   body: string;
   /** The screen that a tap opens, such as `/slots/<id>`. */

@@ -10,7 +10,7 @@ const SILENCE_MS = 15_000;
 const PROMPT_MS = 1500;
 
 /** While a document downloads, the share of it that has arrived. */
-export type FileState = 'saved' | number | undefined;
+type FileState = 'saved' | number | undefined;
 
 interface Options {
   api: Pick<SellerApi, 'document'>;

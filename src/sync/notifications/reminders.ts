@@ -11,7 +11,7 @@ const LEAD_MS = 30 * 60_000;
 /** iOS keeps no more. Later slots get theirs as the earlier ones pass. */
 const MOST_REMINDERS = 64;
 
-export interface Reminder extends ReminderContent {
+interface Reminder extends ReminderContent {
   /** By the phone's clock. */
   at: number;
 }

@@ -17,7 +17,7 @@ const FOLDER = 'uploads/';
 const PAUSES_MS = [1000, 3000, 6000];
 const UNTRIED = { uploadState: 'pending', attempts: 0, problem: null } as const;
 
-export interface UploadsState {
+interface UploadsState {
   /** In the order in which they go out. */
   uploads: ById<Upload>;
   sending: { id: string; progress: number } | null;
