@@ -34,6 +34,20 @@ describe('promise 1: stored first', () => {
     expect(reservations.map(shown)).toEqual(['confirmed', 'confirmed', 'confirmed']);
     expect(phone.sent).toEqual([]);
   });
+
+  test('half a batch that could not be removed either goes once the storage works again', async () => {
+    const { world, phone, reservations } = await openStall();
+    phone.storage = async (operation, perform) => {
+      if (operation.method === 'multiSet') perform({ batch: operation.batch.slice(0, 1) });
+      return failing();
+    };
+    await expect(phone.shop.move(reservations, 'ready')).rejects.toThrow();
+    expect(phone.disk.actions()).toHaveLength(1);
+
+    phone.storage = working;
+    await world.pass(1000);
+    expect(phone.disk.actions()).toEqual([]);
+  });
 });
 
 describe('promise 2: loaded first, written in turn', () => {

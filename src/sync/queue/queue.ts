@@ -17,6 +17,7 @@ import {
 
 export const UNDO_MS = 5000;
 export const QUEUE_FOLDER = 'queue/';
+const ERASE_AGAIN_MS = 1000;
 
 interface QueueState {
   actions: readonly PendingAction[];
@@ -86,6 +87,15 @@ export async function openQueue({ shelf, clock, newId, now, signal, makeRoom }: 
     store.setState({ actions, onTop: unsettled(actions), held });
   }
 
+  /** A batch can fail halfway. The seller hears that none of it was saved, so no restart may find a part. */
+  async function erase(unsaved: readonly PendingAction[]): Promise<void> {
+    await shelf
+      .remove(unsaved.map(nameOf))
+      .catch(() =>
+        clock.after(ERASE_AGAIN_MS, () => void inTurn(() => (signal.aborted ? undefined : erase(unsaved)))),
+      );
+  }
+
   /** For what a restart may forget at no cost: the action would go out again under the same key. */
   async function note(changed: readonly PendingAction[]) {
     await save(changed).catch(() => undefined);
@@ -135,8 +145,7 @@ export async function openQueue({ shelf, clock, newId, now, signal, makeRoom }: 
         if (ids.length === 0) return ids;
 
         await commit(added, [], undoable ? ids : []).catch(async (error: unknown) => {
-          // A batch can fail halfway, and the seller is about to hear that none of it was saved.
-          await shelf.remove(added.map(nameOf));
+          await erase(added);
           throw error;
         });
         cancelRelease?.();
