@@ -28,12 +28,13 @@ export function useReservationList({ status, date, q, typed }: ListFilter & { ty
   );
   const fetched = reachesBack && pages ? pages.flatMap(({ items }) => items) : [];
   const older = searchReservations(fetched, typed).map(current);
+  const rows = [...cached.rows, ...inStatus(older, status)];
   const hasOlder = reachesBack && !complete;
   const counts = useDeferredValue(countByStatus(narrowed ? [...cached.found, ...older] : cached.found));
 
   return {
     loaded,
-    rows: [...cached.rows, ...inStatus(older, status)],
+    rows,
     counts,
     slotOf: ({ slotId }: Reservation) => slots.get(slotId) ?? pages?.at(-1)?.slots.get(slotId),
     /** Null once no older reservation can be missing from the rows. */
