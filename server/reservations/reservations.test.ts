@@ -76,6 +76,18 @@ describe('search', () => {
     expect(await search(`#${code.slice(0, 4)}-${code.slice(4)}`.toLowerCase())).toEqual([customerName]);
   });
 
+  test('holds a whole code to the other filters and to its own shop', async () => {
+    const { code } = await shop.addReservation(slot, offer);
+    const neighbour = await server.openShop();
+    expect(await names(`q=${code}&status=ready`)).toEqual([]);
+    expect(await neighbour.list(`/reservations?q=${code}`)).toEqual([]);
+  });
+
+  test('finds a name that is as long as a code', async () => {
+    await shop.addReservation(slot, offer, { customerName: 'Vreni Hartmann' });
+    expect(await search('Hartmann')).toEqual(['Vreni Hartmann']);
+  });
+
   test.each(['%', '_', '!', '\\', 'ﷺ'])('takes %s as text', async (sign) => {
     await shop.addReservation(slot, offer);
     await shop.addReservation(slot, offer, { customerName: sign.repeat(120) });

@@ -42,8 +42,18 @@ export async function requireReservation({ db, sellerId }: Scope, id: string): P
 const containsWord = (word: string) =>
   sql<SqlBool>`"searchKey" like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
 
+/** A whole code is looked up. Anything else is sought through the seller's history. */
+async function searchFor({ db, sellerId }: Scope, typed: string) {
+  const code = readReservationCode(typed);
+  const found = code ? await findBy(db, 'code', code) : undefined;
+  return found?.sellerId === sellerId
+    ? [sql<SqlBool>`id = ${found.id}`]
+    : searchWords(typed).map(containsWord);
+}
+
 export async function listReservations({ db, sellerId }: Scope, query: ReservationFilter & Paging) {
   const { status, slotId, date, q = '' } = query;
+  const sought = await searchFor({ db, sellerId }, q);
   const { narrow, toPage } = pager(['slotStartsAt', 'placedAt', 'id'], query);
   const matches = db
     .selectFrom('reservations')
@@ -53,7 +63,7 @@ export async function listReservations({ db, sellerId }: Scope, query: Reservati
         eb.and({ sellerId, status, slotId }),
         ...withinDays('slotStartsAt', query),
         ...withinDays('slotStartsAt', { from: date, to: date }),
-        ...searchWords(q).map(containsWord),
+        ...sought,
       ]),
     );
   // Choosing the ids first lets the index alone do the searching.
