@@ -76,11 +76,15 @@ describe('search', () => {
     expect(await search(`#${code.slice(0, 4)}-${code.slice(4)}`.toLowerCase())).toEqual([customerName]);
   });
 
-  test('holds a whole code to the other filters and to its own shop', async () => {
+  test('applies the status filter to a search by complete code', async () => {
     const { code } = await shop.addReservation(slot, offer);
-    const neighbour = await server.openShop();
     expect(await names(`q=${code}&status=ready`)).toEqual([]);
-    expect(await neighbour.list(`/reservations?q=${code}`)).toEqual([]);
+  });
+
+  test('returns no result for the complete code of another seller’s reservation', async () => {
+    const { code } = await shop.addReservation(slot, offer);
+    const otherShop = await server.openShop();
+    expect(await otherShop.list(`/reservations?q=${code}`)).toEqual([]);
   });
 
   test('finds a name that is as long as a code', async () => {

@@ -42,20 +42,21 @@ export async function requireReservation({ db, sellerId }: Scope, id: string): P
 const containsWord = (word: string) =>
   sql<SqlBool>`"searchKey" like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
 
-/** A whole code is looked up. Anything else is sought through the seller's history. */
-async function searchFor({ db, sellerId }: Scope, typed: string) {
-  const code = readReservationCode(typed);
-  const found = code ? await findBy(db, 'code', code) : undefined;
-  return found?.sellerId === sellerId
-    ? [sql<SqlBool>`id = ${found.id}`]
-    : searchWords(typed).map(containsWord);
+/** If `searchText` is one of the seller's codes, a unique-index lookup replaces the substring scan. */
+async function buildSearchConditions({ db, sellerId }: Scope, searchText: string) {
+  const code = readReservationCode(searchText);
+  const reservation = code ? await findBy(db, 'code', code) : undefined;
+  return reservation?.sellerId === sellerId
+    ? [sql<SqlBool>`id = ${reservation.id}`]
+    : searchWords(searchText).map(containsWord);
 }
 
-export async function listReservations({ db, sellerId }: Scope, query: ReservationFilter & Paging) {
+export async function listReservations(scope: Scope, query: ReservationFilter & Paging) {
+  const { db, sellerId } = scope;
   const { status, slotId, date, q = '' } = query;
-  const sought = await searchFor({ db, sellerId }, q);
+  const searchConditions = await buildSearchConditions(scope, q);
   const { narrow, toPage } = pager(['slotStartsAt', 'placedAt', 'id'], query);
-  const matches = db
+  const matchingIds = db
     .selectFrom('reservations')
     .select('id')
     .where((eb) =>
@@ -63,11 +64,11 @@ export async function listReservations({ db, sellerId }: Scope, query: Reservati
         eb.and({ sellerId, status, slotId }),
         ...withinDays('slotStartsAt', query),
         ...withinDays('slotStartsAt', { from: date, to: date }),
-        ...sought,
+        ...searchConditions,
       ]),
     );
-  // Choosing the ids first lets the index alone do the searching.
-  const rows = db.selectFrom('reservations').selectAll().where('id', 'in', narrow(matches));
+  // Selecting only `id` in the subquery allows an index-only scan.
+  const rows = db.selectFrom('reservations').selectAll().where('id', 'in', narrow(matchingIds));
   return toPage(await narrow(rows).execute(), toReservation);
 }
 
