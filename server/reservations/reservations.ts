@@ -27,6 +27,11 @@ async function findBy(db: Database, key: 'id' | 'code' | 'qrToken', value: strin
   return row && toReservation(row);
 }
 
+function findByCode(db: Database, codeText: string) {
+  const code = readReservationCode(codeText);
+  return code ? findBy(db, 'code', code) : undefined;
+}
+
 export async function requireAnyReservation(db: Database, id: string): Promise<Reservation> {
   const reservation = await findBy(db, 'id', id);
   if (!reservation) throw notFound('reservation');
@@ -44,8 +49,7 @@ const containsWord = (word: string) =>
 
 /** If `searchText` is one of the seller's codes, a unique-index lookup replaces the substring scan. */
 async function buildSearchConditions({ db, sellerId }: Scope, searchText: string) {
-  const code = readReservationCode(searchText);
-  const reservation = code ? await findBy(db, 'code', code) : undefined;
+  const reservation = await findByCode(db, searchText);
   return reservation?.sellerId === sellerId
     ? [sql<SqlBool>`id = ${reservation.id}`]
     : searchWords(searchText).map(containsWord);
@@ -80,8 +84,7 @@ interface Scanned {
 function findScanned(db: Database, scanned: Scanned) {
   const token = scanned.token?.trim();
   if (token) return looksLikeQrToken(token) ? findBy(db, 'qrToken', token) : undefined;
-  const code = readReservationCode(scanned.code ?? '');
-  return code ? findBy(db, 'code', code) : undefined;
+  return findByCode(db, scanned.code ?? '');
 }
 
 export async function scan({ db, sellerId }: Scope, scanned: Scanned): Promise<ScanResult> {
